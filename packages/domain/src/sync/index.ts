@@ -1,0 +1,4 @@
+export * from './batches';
+export * from './calls';
+export * from './documents';
+export * from './protocol';
