@@ -1,0 +1,98 @@
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
+
+import type { HttpBindings } from '@hono/node-server';
+import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
+import appConfig from '@xeira/mobile/app.json';
+import { Hono } from 'hono';
+import { html } from 'hono/html';
+import Provider from 'oidc-provider';
+
+import { urlOf, type Site } from '../addresses';
+import { DEV_CREDENTIALS } from '../credentials';
+import { page, type Markup } from '../page';
+import type { Citizen } from '../registry/ledger';
+
+type Citizens = ReadonlyMap<string, Citizen>;
+
+const TEN_MINUTES = 600;
+
+/** A standard OpenID provider, whose login page is a list of test citizens. */
+export function identityApp(site: Site, citizens: Citizens): Hono<{ Bindings: HttpBindings }> {
+  const provider = createProvider(site, citizens);
+  const answerProtocol = provider.callback();
+  const app = new Hono<{ Bindings: HttpBindings }>();
+
+  app.get('/interaction/:id', (c) => c.html(loginPage(citizens)));
+  app.post('/interaction/:id', async (c) => {
+    const { accountId } = await c.req.parseBody<{ accountId?: string }>();
+    const result = accountId
+      ? { login: { accountId }, consent: { grantId: await grantAll(provider, accountId) } }
+      : { error: 'access_denied' };
+    return c.redirect(
+      await provider.interactionResult(c.env.incoming, c.env.outgoing, result),
+      303
+    );
+  });
+  app.all('*', async (c) => {
+    await answerProtocol(c.env.incoming, c.env.outgoing);
+    return RESPONSE_ALREADY_SENT;
+  });
+  return app;
+}
+
+function createProvider(site: Site, citizens: Citizens): Provider {
+  const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  const pages = [site, { ...site, host: 'localhost' }].map((each) => urlOf(each, 'app'));
+  const lifetimes = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'];
+  return new Provider(urlOf(site, 'identity'), {
+    clients: [
+      {
+        client_id: DEV_CREDENTIALS.clientId,
+        client_secret: DEV_CREDENTIALS.clientSecret,
+        application_type: 'native',
+        redirect_uris: [
+          `${appConfig.expo.scheme}://sign-in`,
+          // A native client may use plain HTTP on this computer only.
+          ...pages
+            .filter((url) => /\/\/(localhost|127\.)/.test(url))
+            .map((url) => `${url}/sign-in`),
+        ],
+      },
+    ],
+    claims: { profile: ['name', DEV_CREDENTIALS.nationalIdClaim] },
+    conformIdTokenClaims: false,
+    cookies: { keys: [randomUUID()] },
+    features: { devInteractions: { enabled: false } },
+    jwks: { keys: [privateKey.export({ format: 'jwk' })] },
+    pkce: { required: () => true },
+    ttl: Object.fromEntries(lifetimes.map((name) => [name, TEN_MINUTES])),
+    findAccount: (_context, accountId) => ({
+      accountId,
+      claims: () => ({
+        sub: accountId,
+        name: citizens.get(accountId)?.name,
+        [DEV_CREDENTIALS.nationalIdClaim]: citizens.get(accountId)?.nationalId,
+      }),
+    }),
+    renderError(context, failure) {
+      context.body = failure;
+    },
+  });
+}
+
+function grantAll(provider: Provider, accountId: string): Promise<string> {
+  const grant = new provider.Grant({ accountId, clientId: DEV_CREDENTIALS.clientId });
+  grant.addOIDCScope('openid profile');
+  return grant.save();
+}
+
+function loginPage(citizens: Citizens): Markup {
+  const buttons = [...citizens.values()].map(
+    ({ id, name, description }) =>
+      html`<button name="accountId" value="${id}">${name} <small>${description}</small></button>`
+  );
+  return page(
+    'Test identity service',
+    html`<form method="post" class="column">${buttons} <button>Cancel</button></form>`
+  );
+}

@@ -1,0 +1,63 @@
+/** `npm run dev` and `npm run dev:phone`. */
+import { join, resolve } from 'node:path';
+
+import { DEV_APP_PORT, urlOf, type Site } from './addresses';
+import { siteFromEnvironment, startBackEnd } from './backEnd';
+import { testCitizens } from './demo/citizens';
+import { farmFromFile } from './demo/landFile';
+import { runExpo } from './expo';
+
+const { XEIRA_HOST, XEIRA_LAND, INIT_CWD = '.' } = process.env;
+const forPhone = process.argv[2] === 'phone';
+
+const interruption = new AbortController();
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+  process.on(signal, () => interruption.abort());
+
+async function main(): Promise<void> {
+  if (forPhone && !XEIRA_HOST) {
+    throw new Error("Set XEIRA_HOST to this computer's address on the phone's network.");
+  }
+  const site = siteFromEnvironment(DEV_APP_PORT, forPhone ? XEIRA_HOST : undefined);
+  const extraFarms = XEIRA_LAND ? [farmFromFile(resolve(INIT_CWD, XEIRA_LAND))] : [];
+
+  console.log('Starting the emulators and the stand-ins…');
+  const stopBackEnd = await startBackEnd(site, testCitizens(extraFarms));
+  try {
+    printAddresses(site);
+    await serveApp(site);
+  } finally {
+    await stopBackEnd();
+  }
+}
+
+function printAddresses(site: Site): void {
+  console.log(`
+  App            ${urlOf(forPhone ? site : { ...site, host: 'localhost' }, 'app')}
+  Registry desk  ${urlOf(site, 'registry')}
+  Identity       ${urlOf(site, 'identity')}
+  Tiles          ${urlOf(site, 'tiles')}
+  Emulators      ${urlOf(site, 'auth')} (Auth), ${urlOf(site, 'firestore')} (Firestore), ${urlOf(site, 'functions')} (Functions)
+
+  Ctrl-C stops everything.
+`);
+}
+
+async function serveApp({ host, appPort }: Site): Promise<void> {
+  const args = ['start', '--port', String(appPort), ...(forPhone ? ['--dev-client'] : [])];
+  await runExpo(forPhone ? join(__dirname, 'phone') : __dirname, args, {
+    stdio: ['ignore', 'inherit', 'inherit'],
+    cancelSignal: interruption.signal,
+    env: {
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      EXPO_PUBLIC_DEV_HOST: host,
+      EXPO_PUBLIC_DEV_PORT: String(appPort),
+    },
+  });
+}
+
+main().catch((error: Error) => {
+  if (interruption.signal.aborted) return;
+  console.error(error.message);
+  process.exitCode = 1;
+});
