@@ -1,0 +1,80 @@
+import { unpackLand } from '@xeira/domain';
+import type { ActionType, ActionTypesDocument, LandPart, Pulled } from '@xeira/domain';
+
+import { findUnsentActions, putActions } from '../db/repositories/actions';
+import { markDownloaded, replaceHoldings } from '../db/repositories/holdings';
+import {
+  readReferenceVersions,
+  replaceActionTypes,
+  replaceLand,
+} from '../db/repositories/reference';
+import type { StoredAction } from '../db/types';
+import { readFeed } from './feed';
+import { downloadLabels } from './labels';
+import type { Link } from './link';
+import { withoutAccess } from './merge';
+
+/** Unsent work stops, as an error, where access is withdrawn, and goes on where it is back. */
+export async function downloadHoldingList({ cloud, database }: Link): Promise<void> {
+  const { holdings } = await cloud.call('pullHoldings', {});
+  const allowed = new Set(holdings.map(({ id }) => id));
+
+  function withAccessApplied(action: StoredAction): StoredAction[] {
+    if (!allowed.has(action.holdingId)) {
+      return action.syncState === 'queued' ? [withoutAccess(action)] : [];
+    }
+    const wasStopped = action.syncError?.cause === 'no_access';
+    return wasStopped ? [{ ...action, syncState: 'queued', syncError: null }] : [];
+  }
+
+  await database.write(async (sql) => {
+    await replaceHoldings(sql, holdings);
+    await putActions(sql, (await findUnsentActions(sql)).flatMap(withAccessApplied));
+  });
+}
+
+/** Has the server pull from the registry, then reads only what the phone lacks. */
+export async function downloadHolding(link: Link, holdingId: string): Promise<void> {
+  await Promise.all([downloadRegistryData(link, holdingId), downloadLabels(link, holdingId)]);
+  const now = link.system.now().toISOString();
+  await link.database.write((sql) => markDownloaded(sql, holdingId, now));
+}
+
+async function downloadRegistryData(link: Link, holdingId: string): Promise<void> {
+  let pulled: Pulled;
+  do {
+    pulled = await link.cloud.call('pullHolding', { holdingId });
+    await Promise.all([
+      downloadReference(link, holdingId, pulled),
+      readFeed(link, holdingId, pulled.sequence),
+    ]);
+  } while (pulled.hasMore);
+}
+
+async function downloadReference(
+  { cloud, database, paths }: Link,
+  holdingId: string,
+  latest: Pulled
+): Promise<void> {
+  const known = await database.read((sql) => readReferenceVersions(sql, holdingId));
+  const [parts, types] = await Promise.all([
+    known.landVersion === latest.landVersion
+      ? []
+      : cloud.query<LandPart>({ collection: paths.land(holdingId) }),
+    known.actionTypesVersion === latest.actionTypesVersion
+      ? undefined
+      : cloud.read<ActionTypesDocument>(paths.actionTypes),
+  ]);
+  const land = unpackLand(parts.map((part) => part.data));
+  if (!land && !types) return;
+
+  await database.write(async (sql) => {
+    if (land) await replaceLand(sql, land);
+    if (types) {
+      await replaceActionTypes(sql, {
+        version: types.version,
+        types: JSON.parse(types.json) as ActionType[],
+      });
+    }
+  });
+}

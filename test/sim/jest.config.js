@@ -1,0 +1,3 @@
+const { nodeProject } = require('../jest/node');
+
+module.exports = { ...nodeProject, testMatch: ['<rootDir>/test/sim/*.test.ts'] };

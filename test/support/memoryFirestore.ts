@@ -1,0 +1,95 @@
+import { CloudError } from '@xeira/mobile/src/services/cloud';
+import { get } from 'es-toolkit/compat';
+
+export const overTheWire = (value) =>
+  value === undefined ? value : JSON.parse(JSON.stringify(value));
+
+const TESTS = { '==': (a, b) => a === b, '>': (a, b) => a > b, '<=': (a, b) => a <= b };
+
+/**
+ * Firestore in memory, as the server and the phone see it. The contract suite holds it and the
+ * emulator to the same behaviour.
+ */
+export function createMemoryFirestore() {
+  const stored = new Map();
+  const watchers = new Set();
+
+  function matching({ collection, where = [] }, paths = [...stored.keys()]) {
+    return paths
+      .filter((path) => stored.has(path) && path.slice(0, path.lastIndexOf('/')) === collection)
+      .filter((path) =>
+        where.every(([field, test, value]) => TESTS[test](get(stored.get(path), field), value))
+      )
+      .map((path) => ({ id: path.split('/').pop(), data: overTheWire(stored.get(path)) }));
+  }
+
+  function commit(writes) {
+    for (const { path, data } of writes) {
+      if (data) stored.set(path, overTheWire(data));
+      else stored.delete(path);
+    }
+    watchers.forEach((notify) => notify(writes.map(({ path }) => path)));
+  }
+
+  const documents = {
+    readAll: async (paths) => paths.map((path) => overTheWire(stored.get(path))),
+    list: async (collection) => matching({ collection }),
+    async transact(decide) {
+      const seen = new Map();
+      const plan = await decide((paths) => {
+        paths.forEach((path) => seen.set(path, stored.get(path)));
+        return documents.readAll(paths);
+      });
+      if ([...seen].some(([path, data]) => stored.get(path) !== data))
+        return documents.transact(decide);
+      commit(plan.writes);
+      return plan;
+    },
+  };
+
+  /** With those of the rules that an honest phone can run into. */
+  function clientOf(uid, isSessionLive = () => true) {
+    function allow(path, isAllowed = true) {
+      if (!isAllowed || !isSessionLive() || !path.startsWith(`users/${uid}/`)) {
+        throw new CloudError('denied');
+      }
+    }
+
+    function mayWrite({ path, fields }) {
+      if (!fields) return !stored.get(path)?.registry;
+      return stored.has(`users/${uid}/holdings/${fields.holdingId ?? path.split('/')[3]}`);
+    }
+
+    return {
+      async read(path) {
+        allow(path);
+        return overTheWire(stored.get(path));
+      },
+      async query(query) {
+        allow(query.collection);
+        return matching(query);
+      },
+      watch(query, onChanged) {
+        const notify = (paths?) => {
+          const changed = matching(query, paths);
+          if (changed.length > 0) onChanged(changed);
+        };
+        watchers.add(notify);
+        notify();
+        return () => watchers.delete(notify);
+      },
+      async write(writes) {
+        writes.forEach((write) => allow(write.path, mayWrite(write)));
+        commit(
+          writes.map(({ path, fields }) => ({
+            path,
+            data: fields && { ...stored.get(path), ...fields },
+          }))
+        );
+      },
+      reconnect: async () => {},
+    };
+  }
+
+  return { documents, clientOf };
+}
