@@ -47,6 +47,7 @@ const zones = [
   {
     target: ['navigation', 'screens', 'components'].map(layer),
     from: layer('db'),
+    except: ['./types.ts'],
     message: 'Screens reach the database through hooks.',
   },
   { target: './packages', from: './apps' },
@@ -73,6 +74,7 @@ module.exports = defineConfig([
         {
           groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
           'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
       'no-nested-ternary': 'error',
@@ -91,6 +93,8 @@ module.exports = defineConfig([
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
+      // An adapter over a synchronous library is async so that what it throws becomes a rejection.
+      '@typescript-eslint/require-await': 'off',
       'max-lines': ['error', 250],
     },
   },
@@ -137,6 +141,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['apps/mobile/src/i18n/{gl,es}.ts'], rules: { 'max-lines': 'off' } },
   { files: ['**/*.mts'], languageOptions: { parser: typescript.parser } },
   {
     files: ['**/*.js', ...TESTS],

@@ -2,10 +2,11 @@
 import { join, resolve } from 'node:path';
 
 import { DEV_APP_PORT, urlOf, type Site } from './addresses';
-import { siteFromEnvironment, startBackEnd } from './backEnd';
+import { startBackEnd } from './backEnd';
 import { testCitizens } from './demo/citizens';
 import { farmFromFile } from './demo/landFile';
 import { runExpo } from './expo';
+import { siteFromEnvironment } from './site';
 
 const { XEIRA_HOST, XEIRA_LAND, INIT_CWD = '.' } = process.env;
 const forPhone = process.argv[2] === 'phone';

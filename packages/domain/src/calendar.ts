@@ -40,6 +40,13 @@ export function isTimeOfDay(text: string): boolean {
   return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 }
 
+/** Reads `8:30`, `8.30`, `8h30`, `0830` or `8` as HH:MM. Null if it is no time of day. */
+export function readTimeOfDay(typed: string): string | null {
+  const match = /^(\d{1,2}?)(?:[:.,h]?(\d{2}))?h?$/i.exec(typed.replace(/\s/g, ''));
+  const time = match && `${match[1]?.padStart(2, '0')}:${match[2] ?? '00'}`;
+  return time && isTimeOfDay(time) ? time : null;
+}
+
 export function plusDays(day: Day, days: number): Day {
   return localDay(addDays(localNoon(day), days));
 }

@@ -6,6 +6,11 @@ import { readLand, readReferenceVersions } from '../db/repositories/reference';
 
 export type Reference = Readonly<{ land: LandIndex; types: readonly ActionType[] }>;
 
+/** Undefined for a type that the registry has dropped from its catalogue. */
+export function typeOf({ types }: Reference, code: string | null): ActionType | undefined {
+  return types.find((type) => type.code === code);
+}
+
 /** Null until the holding has been downloaded. */
 export type LoadReference = (holdingId: string) => Promise<Reference | null>;
 

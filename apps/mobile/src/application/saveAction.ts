@@ -13,6 +13,7 @@ import { removeForm } from '../db/repositories/forms';
 import type { ActionForm, StoredAction } from '../db/types';
 import type { System } from '../services/system';
 import { blankRecord, conflictCopy } from '../sync/records';
+import { typeOf } from './loadReference';
 import type { Workspace } from './workspace';
 
 export type Edit = Pick<ActionForm, 'localId' | 'holdingId' | 'basedOn'> &
@@ -32,7 +33,7 @@ export function saveDraft(workspace: Workspace, edit: Edit): Promise<Saved> {
 /** Locks the action at once, with or without a connection. */
 export async function finaliseAction(workspace: Workspace, edit: Edit): Promise<Saved | Blocked> {
   const reference = await workspace.loadReference(edit.holdingId);
-  const type = reference?.types.find(({ code }) => code === edit.content.typeCode);
+  const type = reference && typeOf(reference, edit.content.typeCode);
   if (!reference || !type) throw new Error('The action type or the land is not on this phone.');
 
   const today = dayInGalicia(workspace.system.now());

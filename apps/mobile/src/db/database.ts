@@ -1,6 +1,7 @@
-import { attemptAsync, Mutex } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 
 import { createObservable } from '../lib/observable';
+import { oneAtATime } from '../lib/oneAtATime';
 import type { SqlConnection } from '../services/storage';
 import { MIGRATIONS } from './migrations';
 
@@ -22,17 +23,8 @@ export type Database = Readonly<{
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const committed = createObservable<readonly Topic[]>([]);
-  const mutex = new Mutex();
-
   // There is one connection, so whatever ran during a transaction would become part of it.
-  async function alone<Result>(work: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await work();
-    } finally {
-      mutex.release();
-    }
-  }
+  const alone = oneAtATime();
 
   const write: Database['write'] = (work) =>
     alone(async () => {

@@ -47,6 +47,9 @@ export type ActionFilter = Readonly<{
   drawnAt?: Readonly<{ bounds: Bounds; anchors: readonly string[] }>;
 }>;
 
+/** What is typed in each field. One with no entry takes its default, and an emptied one is ''. */
+export type Entries = Readonly<Record<string, string | boolean>>;
+
 /** The form as the user has typed it so far. */
 export type ActionForm = Readonly<{
   localId: string;
@@ -57,8 +60,8 @@ export type ActionForm = Readonly<{
   date: Day;
   elementRefs: readonly ElementRef[];
   point: (Point & Readonly<{ accuracyM: number | null }>) | null;
-  /** A field with no entry takes its default. An emptied one is the empty string. */
-  entries: Readonly<Record<string, string | boolean>>;
+  /** By type, so that trying another type loses nothing and carries nothing across. */
+  entriesByType: Readonly<Record<string, Entries>>;
   lineCount: number;
   notes: string;
 }>;

@@ -1,5 +1,6 @@
 import { unpackLand } from '@xeira/domain';
 import type { ActionType, ActionTypesDocument, LandPart, Pulled } from '@xeira/domain';
+import { chunk } from 'es-toolkit';
 
 import { findUnsentActions, putActions } from '../db/repositories/actions';
 import { markDownloaded, replaceHoldings } from '../db/repositories/holdings';
@@ -9,10 +10,13 @@ import {
   replaceLand,
 } from '../db/repositories/reference';
 import type { StoredAction } from '../db/types';
+import { isCloudError, type CloudError } from '../services/cloud';
 import { readFeed } from './feed';
 import { downloadLabels } from './labels';
 import type { Link } from './link';
 import { withoutAccess } from './merge';
+
+const HOLDINGS_AT_ONCE = 3;
 
 /** Unsent work stops, as an error, where access is withdrawn, and goes on where it is back. */
 export async function downloadHoldingList({ cloud, database }: Link): Promise<void> {
@@ -33,8 +37,32 @@ export async function downloadHoldingList({ cloud, database }: Link): Promise<vo
   });
 }
 
+/** A holding that the registry cannot serve holds up no other, and fails the whole at the end. */
+export async function downloadHoldings(
+  link: Link,
+  holdingIds: readonly string[],
+  onEach?: (holdingId: string) => Promise<void>
+): Promise<void> {
+  const failures: CloudError[] = [];
+  async function downloadOne(holdingId: string): Promise<void> {
+    try {
+      await downloadHolding(link, holdingId);
+      await onEach?.(holdingId);
+    } catch (error) {
+      if (!isCloudError(error, 'unavailable', 'denied')) throw error;
+      failures.push(error);
+    }
+  }
+  for (const group of chunk(holdingIds, HOLDINGS_AT_ONCE))
+    await Promise.all(group.map(downloadOne));
+
+  // The list tells an ended session from withdrawn access, which a denial does not.
+  if (failures.some(({ failure }) => failure === 'denied')) await downloadHoldingList(link);
+  if (failures[0]) throw failures[0];
+}
+
 /** Has the server pull from the registry, then reads only what the phone lacks. */
-export async function downloadHolding(link: Link, holdingId: string): Promise<void> {
+async function downloadHolding(link: Link, holdingId: string): Promise<void> {
   await Promise.all([downloadRegistryData(link, holdingId), downloadLabels(link, holdingId)]);
   const now = link.system.now().toISOString();
   await link.database.write((sql) => markDownloaded(sql, holdingId, now));

@@ -2,8 +2,8 @@ import { countBy, identity } from 'es-toolkit';
 
 import { writeFact } from '../db/repositories/facts';
 import { findHoldingsToRefresh } from '../db/repositories/holdings';
-import { CloudError, isCloudError, type CloudFailure } from '../services/cloud';
-import { downloadHolding, downloadHoldingList } from './download';
+import { CloudError, type CloudFailure } from '../services/cloud';
+import { downloadHoldingList, downloadHoldings } from './download';
 import { uploadLabels } from './labels';
 import type { Link } from './link';
 import { uploadActions, type Tally } from './upload';
@@ -67,18 +67,8 @@ export async function runSync(link: Link, options: Options): Promise<SyncReport>
 async function download(link: Link, { thorough, openHoldingId }: Options): Promise<void> {
   if (thorough) await downloadHoldingList(link);
   const candidates = await link.database.read((sql) => findHoldingsToRefresh(sql, openHoldingId));
-
-  // One holding that the registry cannot serve holds up no other.
-  let failure: CloudError | undefined;
-  for (const id of candidates.filter((each) => thorough || each === openHoldingId)) {
-    try {
-      await downloadHolding(link, id);
-    } catch (error) {
-      if (!isCloudError(error, 'unavailable', 'denied')) throw error;
-      failure = error;
-    }
-  }
-  // The list tells an ended session from withdrawn access, which a denial does not.
-  if (failure?.failure === 'denied') await downloadHoldingList(link);
-  if (failure) throw failure;
+  await downloadHoldings(
+    link,
+    candidates.filter((id) => thorough || id === openHoldingId)
+  );
 }

@@ -22,6 +22,8 @@ export type FieldDef = Labelled &
     carriesOver?: boolean;
     /** Comes along when a product or mix used before is chosen again. */
     followsProduct?: boolean;
+    /** True of one occasion only, so a duplicate leaves it out. */
+    observed?: boolean;
   }>;
 
 export type ActionType = Labelled & Readonly<{ code: string; fields: readonly FieldDef[] }>;

@@ -1,5 +1,5 @@
 import { isDay, isTimeOfDay, oneYearBefore, type Day } from '../calendar';
-import { toHectares, toSquareMetres, type LandIndex } from '../land/landIndex';
+import { isInHolding, toHectares, toSquareMetres, type LandIndex } from '../land/landIndex';
 import { FIELD, type ActionType, type FieldDef } from './actionType';
 import type { ActionContent, Fault, FieldValue, Problem } from './model';
 import { slotsOf } from './productLines';
@@ -39,7 +39,7 @@ function dateFault(date: Day, today: Day): Fault | null {
 
 function elementsFault({ elementRefs }: ActionContent, land: LandIndex): Fault | null {
   if (elementRefs.length === 0) return { code: 'no_element' };
-  const allInHolding = elementRefs.map(land.find).every((element) => element && !element.retired);
+  const allInHolding = elementRefs.every((ref) => isInHolding(land, ref));
   return allInHolding ? null : { code: 'element_not_in_holding' };
 }
 

@@ -1,6 +1,6 @@
 import { FIELD } from './actionType';
 import type { FieldValues } from './model';
-import { keyOnLine } from './productLines';
+import { keyOnLine, LINE_NUMBERS } from './productLines';
 
 type DoseUnit = Readonly<{ unit: string; per: 'hectare' | 'litreOfSpray'; factor: number }>;
 
@@ -23,11 +23,20 @@ export type ProductNeeded =
 export function productNeeded(values: FieldValues, line: number): ProductNeeded | null {
   const dose = values[keyOnLine(FIELD.dose, line)];
   const hectares = values[FIELD.treatedArea] ?? values[FIELD.area];
-  const doseUnit = DOSE_UNITS[String(values[keyOnLine(FIELD.doseUnit, line)])];
+  const doseUnit = doseUnitOn(values, line);
   if (typeof dose !== 'number' || typeof hectares !== 'number' || !doseUnit) return null;
 
   const perHectare = doseUnit.per === 'hectare' ? 1 : values[FIELD.sprayVolume];
   if (typeof perHectare !== 'number') return { kind: 'needs_spray_volume' };
   const amount = dose * doseUnit.factor * perHectare * hectares;
   return { kind: 'amount', amount, unit: doseUnit.unit };
+}
+
+/** Whether any dose is a concentration, which says little without the spray volume. */
+export function isDosedBySpray(values: FieldValues): boolean {
+  return LINE_NUMBERS.some((line) => doseUnitOn(values, line)?.per === 'litreOfSpray');
+}
+
+function doseUnitOn(values: FieldValues, line: number): DoseUnit | undefined {
+  return DOSE_UNITS[String(values[keyOnLine(FIELD.doseUnit, line)])];
 }

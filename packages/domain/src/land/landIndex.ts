@@ -82,6 +82,11 @@ export function indexLand(land: Land): LandIndex {
   return { version: land.version, all: elements, current, find, enclosuresOf, areaM2, cropsOn };
 }
 
+export function isInHolding(land: LandIndex, ref: ElementRef): boolean {
+  const element = land.find(ref);
+  return element !== undefined && !element.retired;
+}
+
 function elementsOf(land: Land): LandElement[] {
   return [
     ...land.enclosures.map((element) => ({ ...element, kind: 'enclosure' as const })),

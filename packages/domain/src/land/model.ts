@@ -85,3 +85,7 @@ export function sigpacReference(of: Enclosure): string {
   const { province, municipality, aggregate, zone, polygon, parcel, enclosure } = of;
   return [province, municipality, aggregate, zone, polygon, parcel, enclosure].join(':');
 }
+
+export function cropName({ species, variety }: Crop): string {
+  return variety ? `${species} (${variety})` : species;
+}

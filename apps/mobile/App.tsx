@@ -1,0 +1,42 @@
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastProvider } from './src/components/Toast';
+import { PreferencesProvider } from './src/hooks/PreferencesProvider';
+import { Root } from './src/navigation/Root';
+import { ErrorScreen } from './src/screens/ErrorScreen';
+import { ServicesContext, type Services } from './src/services/services';
+import { FONT_FILES } from './src/theme/fonts';
+
+void preventAutoHideAsync();
+
+export function App({ services }: Readonly<{ services: Services }>): ReactNode {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  if (!hasFonts && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <PreferencesProvider>
+              <ToastProvider>
+                <ErrorBoundary
+                  FallbackComponent={ErrorScreen}
+                  onError={services.system.reportError}
+                >
+                  <Root />
+                </ErrorBoundary>
+              </ToastProvider>
+            </PreferencesProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { TYPE } from '../theme/fonts';
+import type { Ink } from '../theme/palettes';
+import { usePalette } from '../theme/theme';
+
+type Props = TextProps & Readonly<{ variant?: keyof typeof TYPE; ink?: Ink }>;
+
+export function Text({ variant = 'body', ink = 'ink', style, ...rest }: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText {...rest} style={[styles.text, styles[variant], { color: palette[ink] }, style]} />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPE, text: { flexShrink: 1 } });

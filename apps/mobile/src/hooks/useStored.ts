@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import type { Reader, Topic } from '../db/database';
+import { useUser } from './UserProvider';
+
+type Shared = Readonly<{
+  meta: { topics: readonly Topic[] };
+  subscribed: boolean;
+  throwOnError: true;
+}>;
+
+/** A screen that is covered reads nothing until it is shown again. */
+export function useStoredOptions(topics: readonly Topic[]): Shared {
+  return { meta: { topics }, subscribed: useIsFocused(), throwOnError: true };
+}
+
+/** Reads from the database, and again after each commit to one of the topics. */
+export function useStored<Result>(
+  queryKey: readonly unknown[],
+  topics: readonly Topic[],
+  read: (sql: Reader) => Promise<Result>,
+  { keepPrevious = false } = {}
+): Result | undefined {
+  const { database } = useUser().workspace;
+  return useQuery({
+    ...useStoredOptions(topics),
+    queryKey,
+    queryFn: () => database.read(read),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  }).data;
+}

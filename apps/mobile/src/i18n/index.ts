@@ -1,0 +1,35 @@
+import 'intl-pluralrules';
+
+import { LANGUAGES, type Language } from '@xeira/domain';
+import { createInstance, type i18n } from 'i18next';
+
+import { es } from './es';
+import { gl } from './gl';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof gl };
+  }
+}
+
+/** Each in its own language, so that it can be found from the other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { gl: 'Galego', es: 'Español' };
+
+export function preferredLanguage(deviceLanguages: readonly string[]): Language {
+  return (
+    deviceLanguages.find((code): code is Language => LANGUAGES.some((ours) => ours === code)) ??
+    'gl'
+  );
+}
+
+export function createTranslator(language: Language): i18n {
+  const translator = createInstance();
+  void translator.init({
+    lng: language,
+    resources: { gl: { translation: gl }, es: { translation: es } },
+    initAsync: false,
+    // React escapes what it shows, and the record book escapes its own.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}

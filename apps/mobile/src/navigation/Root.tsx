@@ -1,0 +1,59 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useToast } from '../components/Toast';
+import { HoldingProvider, SwitchHoldingContext, type Destination } from '../hooks/HoldingProvider';
+import { useObservable } from '../hooks/useObservable';
+import { UserProvider, useUser } from '../hooks/UserProvider';
+import { describeReport } from '../i18n/sync';
+import { useWording } from '../i18n/wording';
+import { SignInScreen } from '../screens/SignInScreen';
+import { useServices } from '../services/services';
+import { HoldingStack, PickerStack } from './Stacks';
+
+/** Sign-in, then the holding picker, then one holding. */
+export function Root(): ReactNode {
+  const session = useObservable(useServices().account.state, (state) => state.session);
+  const isKnown = session !== undefined;
+  useEffect(() => {
+    if (isKnown) hideSplash();
+  }, [isKnown]);
+
+  if (!session) return isKnown && <SignInScreen />;
+  return (
+    <UserProvider key={session.subject} session={session}>
+      <SignedIn />
+    </UserProvider>
+  );
+}
+
+function SignedIn(): ReactNode {
+  const [destination, setDestination] = useState<Destination>(null);
+  useBadNewsToast();
+  return (
+    <SwitchHoldingContext value={setDestination}>
+      {destination ? (
+        <HoldingProvider key={destination.holding.id} holding={destination.holding}>
+          <HoldingStack openAction={destination.localId} />
+        </HoldingProvider>
+      ) : (
+        <PickerStack />
+      )}
+    </SwitchHoldingContext>
+  );
+}
+
+/** A sync that nobody asked for is silent, unless it ends in a refusal or a conflict. */
+function useBadNewsToast(): void {
+  const wording = useWording();
+  const toast = useToast();
+  const { status } = useUser().workspace.engine;
+  useEffect(
+    () =>
+      status.subscribe(({ progress, last }) => {
+        if (!progress && last && last.refused + last.conflict > 0)
+          toast(describeReport(wording, last));
+      }),
+    [status, toast, wording]
+  );
+}

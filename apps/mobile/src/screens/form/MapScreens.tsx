@@ -1,0 +1,80 @@
+import type { Point } from '@xeira/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { useHolding } from '../../hooks/HoldingProvider';
+import { parcelsNear } from '../../map/atlas';
+import { ALL_LAYERS } from '../../map/layers';
+import type { MapMarker } from '../../services/mapView';
+import { PIN_COLOURS } from '../../theme/mapColours';
+import { LandMap, useViewport } from '../map/LandMap';
+import { PinFace } from '../map/markers';
+import type { FormScreenProps } from '../routes';
+import { useForm } from './FormProvider';
+import { LandFooter } from './LandScreen';
+import { useLandChoice } from './useLandChoice';
+
+const PARCEL_LAYERS = { ...ALL_LAYERS, unit: false };
+
+export function LandMapScreen({ navigation }: FormScreenProps<'LandMap'>): ReactNode {
+  const { t } = useTranslation();
+  const { land } = useHolding();
+  const { toggle } = useLandChoice();
+  return (
+    <Screen
+      title={t('land.pickOnMap')}
+      subtitle={t('land.pickHint')}
+      onBack={() => navigation.goBack()}
+    >
+      <FormMap onPress={(point) => toggle(parcelsNear(land, point, 0).slice(0, 1))} />
+      <LandFooter />
+    </Screen>
+  );
+}
+
+export function PinMapScreen({ navigation }: FormScreenProps<'PinMap'>): ReactNode {
+  const { t } = useTranslation();
+  const { land } = useHolding();
+  const { change } = useForm();
+  const { refs, replace } = useLandChoice();
+
+  function place({ lat, lng }: Point): void {
+    change({ point: { lat, lng, accuracyM: null } });
+    if (refs.length === 0) replace(parcelsNear(land, { lat, lng }, 0).slice(0, 1));
+  }
+
+  return (
+    <Screen
+      title={t('point.place')}
+      subtitle={t('point.placeHint')}
+      onBack={() => navigation.goBack()}
+    >
+      <FormMap onPress={place} />
+      <ScreenFooter>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+/** The form's land and point, on the map. */
+function FormMap({ onPress }: Readonly<{ onPress: (point: Point) => void }>): ReactNode {
+  const { t } = useTranslation();
+  const { elementRefs, point } = useForm().form;
+  const viewport = useViewport(elementRefs);
+  const face = <PinFace colour={PIN_COLOURS.placed} icon="circle-medium" />;
+  const markers: MapMarker[] = point
+    ? [{ key: 'placed', point, face, label: t('point.title'), anchor: 'bottom' }]
+    : [];
+  return (
+    <LandMap
+      viewport={viewport}
+      layers={PARCEL_LAYERS}
+      chosen={elementRefs}
+      markers={markers}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { refOf, type ElementRef } from '@xeira/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import type { HoldingScreenProps } from '../routes';
+import { ElementRow } from '../shared/ElementRow';
+import { LandBrowser } from '../shared/LandBrowser';
+
+export function LandFilterScreen({ navigation }: HoldingScreenProps<'LandFilter'>): ReactNode {
+  const { t } = useTranslation();
+  const filterBy = (element?: ElementRef): void =>
+    navigation.popTo('Tabs', { screen: 'Actions', params: { element } });
+  return (
+    <Screen title={t('list.filterByLand')} onBack={() => navigation.goBack()}>
+      <LandBrowser
+        renderElement={(element) => (
+          <ElementRow element={element} onPress={() => filterBy(refOf(element))} />
+        )}
+      />
+      <ScreenFooter>
+        <Button kind="secondary" label={t('list.allLand')} onPress={filterBy} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Tag } from '../../components/Tag';
+import { useObservable } from '../../hooks/useObservable';
+import { useUser } from '../../hooks/UserProvider';
+import { PIN_COLOURS } from '../../theme/mapColours';
+import { SPACE } from '../../theme/theme';
+import { LocationNotice } from '../shared/LocationNotice';
+import { UnfinishedFormNotice } from '../shared/UnfinishedFormNotice';
+
+/** The notices over the map, and the mark of its centre, which "+" goes by when there is no fix. */
+export function MapOverlay(): ReactNode {
+  return (
+    <>
+      <View style={styles.centre}>
+        <Icon name="plus-thick" colour={PIN_COLOURS.rim} size={22} />
+      </View>
+      <View style={styles.centre}>
+        <Icon name="plus" colour={PIN_COLOURS.cluster} size={22} />
+      </View>
+      <Column gap="s" style={styles.notices}>
+        <UnfinishedFormNotice />
+        <LocationNotice />
+        <TileProgress />
+      </Column>
+    </>
+  );
+}
+
+function TileProgress(): ReactNode {
+  const { t } = useTranslation();
+  const percent = useObservable(
+    useUser().tiles.status,
+    ({ progress }) => progress && Math.floor((100 * progress.done) / progress.total)
+  );
+  if (percent === null) return null;
+  return (
+    <Row style={styles.passive}>
+      <Tag icon="download" tone="info" label={t('map.storing', { percent })} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  notices: {
+    position: 'absolute',
+    top: SPACE.s,
+    left: SPACE.s,
+    right: SPACE.s,
+    pointerEvents: 'box-none',
+  },
+  passive: { pointerEvents: 'none' },
+});

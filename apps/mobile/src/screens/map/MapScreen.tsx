@@ -1,0 +1,98 @@
+import { centreOf, refOf, type Bounds, type ElementRef, type Point } from '@xeira/domain';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { useHolding } from '../../hooks/HoldingProvider';
+import { givesFixes, useLocationAccess } from '../../hooks/location';
+import { usePreferences } from '../../hooks/PreferencesProvider';
+import { atlasOf, boundsOfChoice, elementsAt, parcelsNear } from '../../map/atlas';
+import { framed } from '../../map/framing';
+import type { MapCamera, MapMarker } from '../../services/mapView';
+import type { TabScreenProps } from '../routes';
+import { NewActionButton } from '../shared/NewActionButton';
+import { TabScreen } from '../shared/TabScreen';
+import { LandMap, useViewport } from './LandMap';
+import { LayerSheet } from './LayerSheet';
+import { MapOverlay } from './MapOverlay';
+import { HereFace } from './markers';
+import { useActionMarkers } from './useActionMarkers';
+import { useWhereabouts } from './useWhereabouts';
+
+export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNode {
+  const { t } = useTranslation();
+  const { land } = useHolding();
+  const { layers } = usePreferences();
+  const hasGps = givesFixes(useLocationAccess());
+  const [isChoosingLayers, setChoosingLayers] = useState(false);
+
+  const shown = route.params?.show;
+  const chosen = useMemo(() => (shown ? [shown] : []), [shown]);
+  const viewport = useViewport(chosen);
+  const camera = useRef<MapCamera>(null);
+  const zoomTo = useCallback((bounds: Bounds) => camera.current?.show(bounds), []);
+  useEffect(() => {
+    const bounds = boundsOfChoice(land, chosen);
+    if (bounds) zoomTo(framed(bounds));
+  }, [chosen, land, zoomTo]);
+
+  const { latest, trusted, centre } = useWhereabouts(zoomTo);
+  const pins = useActionMarkers(viewport.shown, zoomTo);
+  const here: MapMarker[] = latest
+    ? [{ key: 'here', point: latest, label: t('map.here'), face: <HereFace />, anchor: 'centre' }]
+    : [];
+
+  function openLandAt(point: Point): void {
+    const [first, ...others] = elementsAt(land, point)
+      .filter(({ kind }) => layers[kind])
+      .map(refOf);
+    if (shown) navigation.setParams({ show: undefined });
+    if (first) navigation.navigate('ElementDetail', { refs: [first, ...others] });
+  }
+
+  function suggestLand(): ElementRef[] {
+    const fix = trusted();
+    const underfoot = fix ? parcelsNear(land, fix, fix.accuracyM ?? 0) : [];
+    return [...underfoot, ...parcelsNear(land, centreOf(viewport.shown), 0)].slice(0, 1).map(refOf);
+  }
+
+  return (
+    <TabScreen
+      title={t('tabs.Map')}
+      tools={
+        <IconButton
+          icon="layers-outline"
+          label={t('map.layers')}
+          onPress={() => setChoosingLayers(!isChoosingLayers)}
+        />
+      }
+    >
+      <LandMap
+        viewport={viewport}
+        camera={camera}
+        layers={layers}
+        chosen={chosen}
+        markers={[...here, ...(layers.actions ? pins : [])]}
+        onPress={openLandAt}
+      >
+        <MapOverlay />
+        <NewActionButton suggestLand={suggestLand}>
+          <IconButton
+            kind="raised"
+            icon="fit-to-screen-outline"
+            label={t('map.wholeHolding')}
+            onPress={() => zoomTo(framed(atlasOf(land).bounds))}
+          />
+          <IconButton
+            kind="raised"
+            icon={hasGps ? 'crosshairs-gps' : 'crosshairs-off'}
+            label={t('map.centreOnMe')}
+            disabled={!hasGps}
+            onPress={centre}
+          />
+        </NewActionButton>
+        {isChoosingLayers && <LayerSheet onClose={() => setChoosingLayers(false)} />}
+      </LandMap>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,39 @@
+/** The app in a browser: the real services, but for what a browser lacks. */
+import '@expo/metro-runtime';
+
+import { App } from '@xeira/mobile/App';
+import type { Services } from '@xeira/mobile/src/services/services';
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { browserLocalPersistence } from 'firebase/auth';
+import { createElement } from 'react';
+
+import { LOOPBACK } from './addresses';
+import { BrowserDateInput } from './browser/BrowserDateInput';
+import { exporter } from './browser/exporter';
+import { LeafletMapView } from './browser/LeafletMapView';
+import { nameSheets } from './browser/nameSheets';
+import { secureStore } from './browser/secureStore';
+import { tileFiles } from './browser/tileFiles';
+import { createDevServices } from './services';
+
+function start(): void {
+  const site = { host: LOOPBACK, appPort: Number(window.location.port) };
+  const common = createDevServices(site, secureStore, browserLocalPersistence);
+  const services: Services = {
+    ...common,
+    MapView: LeafletMapView,
+    DateInput: BrowserDateInput,
+    tileFiles,
+    exporter,
+    location: {
+      ...common.location,
+      openSettings: async () => alert("Allow location in the browser's settings for this site."),
+    },
+  };
+  nameSheets();
+  registerRootComponent(() => createElement(App, { services }));
+}
+
+// In the sign-in popup, the page only hands its address back to the window that opened it.
+if (maybeCompleteAuthSession().type !== 'success') start();

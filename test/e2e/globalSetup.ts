@@ -1,0 +1,1 @@
+export { startWebApp as default } from '../support/webApp';
