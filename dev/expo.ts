@@ -1,19 +1,10 @@
-import { execa, type Options, type ResultPromise } from 'execa';
+import execa, { type ExecaChildProcess, type Options } from 'execa';
 
 /** Runs Expo's command line with no calls to the internet. */
-export function runExpo(
-  root: string,
-  args: readonly string[],
-  options: Options = {}
-): ResultPromise {
+export function runExpo(root: string, args: readonly string[], options: Options = {}): ExecaChildProcess {
   return execa(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     ...options,
     cwd: root,
-    env: {
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
-      ...options.env,
-    },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', ...options.env },
   });
 }

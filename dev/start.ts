@@ -46,15 +46,17 @@ function printAddresses(site: Site): void {
 
 async function serveApp({ host, appPort }: Site): Promise<void> {
   const args = ['start', '--port', String(appPort), ...(forPhone ? ['--dev-client'] : [])];
-  await runExpo(forPhone ? join(__dirname, 'phone') : __dirname, args, {
+  interruption.signal.throwIfAborted();
+  const expo = runExpo(forPhone ? join(__dirname, 'phone') : __dirname, args, {
     stdio: ['ignore', 'inherit', 'inherit'],
-    cancelSignal: interruption.signal,
     env: {
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       EXPO_PUBLIC_DEV_HOST: host,
       EXPO_PUBLIC_DEV_PORT: String(appPort),
     },
   });
+  interruption.signal.addEventListener('abort', () => expo.kill());
+  await expo;
 }
 
 main().catch((error: Error) => {

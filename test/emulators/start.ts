@@ -1,8 +1,10 @@
+import { createWriteStream } from 'node:fs';
 import { copyFile, mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
-import { execa } from 'execa';
+import execa from 'execa';
 
 import { portOf, PROJECT_ID, type Part, type Site } from '../../dev/addresses';
 import type { Stop } from '../../dev/servers';
@@ -38,20 +40,21 @@ export async function startEmulators(site: Site): Promise<Stop> {
         TMPDIR: folder,
       },
       stdin: 'ignore',
-      stdout: ['pipe', { file: log }],
+      all: true,
       buffer: false,
       reject: false,
-      forceKillAfterDelay: 30_000,
     }
   );
+  const output = emulators.all as Readable;
+  output.pipe(createWriteStream(log));
   await new Promise<void>((resolve, reject) => {
-    createInterface(emulators.stdout).on('line', (line) => {
+    createInterface(output).on('line', (line) => {
       if (line.includes('All emulators ready')) resolve();
     });
     void emulators.then(() => reject(new Error(`The emulators did not start. See ${log}`)));
   });
   return async () => {
-    emulators.kill();
+    emulators.kill('SIGTERM', { forceKillAfterTimeout: 30_000 });
     await emulators;
   };
 }
