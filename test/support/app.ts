@@ -113,6 +113,18 @@ export function driveApp(page, language = 'gl') {
       await app.rows().filter({ hasText: words }).first().click();
     },
 
+    /** Taps so many metres east and north of the small farm's corner, going by its drawn shapes. */
+    async tapFarm(east, north) {
+      const farm = await app
+        .map()
+        .locator('svg > g')
+        .evaluate((all) => all.getBoundingClientRect().toJSON());
+      await page.mouse.click(
+        farm.left + (farm.width * east) / 390,
+        farm.bottom - (farm.height * north) / 100
+      );
+    },
+
     standAt: ({ lat, lng }, accuracy = 5) =>
       page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy }),
 

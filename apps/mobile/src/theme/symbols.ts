@@ -31,8 +31,8 @@ export function typeIcon(typeCode: string): IconName {
 }
 
 export const ELEMENT_ICONS: Record<ElementKind, IconName> = {
-  enclosure: 'vector-polygon',
-  cadastral: 'vector-square',
+  enclosure: 'texture-box',
+  cadastral: 'grid-large',
   crop: 'leaf',
   unit: 'select-group',
 };

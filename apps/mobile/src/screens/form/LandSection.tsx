@@ -10,6 +10,7 @@ import { describeFault } from '../../i18n/faults';
 import { elementTitle, landSummary } from '../../i18n/land';
 import { joinParts, useWording } from '../../i18n/wording';
 import { parcelsNear } from '../../map/atlas';
+import { ELEMENT_ICONS } from '../../theme/symbols';
 import { useFormNavigation } from '../routes';
 import { useFilledForm } from './filledForm';
 import { useForm } from './FormProvider';
@@ -39,7 +40,7 @@ export function LandSection(): ReactNode {
       <FieldFrame required label={t('action.land')} error={fault && describeFault(wording, fault)}>
         <Card testID="land-field">
           <ListRow
-            icon="vector-polygon"
+            icon={ELEMENT_ICONS[refs[0]?.kind ?? 'enclosure']}
             title={
               refs.length > 0 ? landSummary(wording, open, refs, PARCELS_NAMED) : t('land.choose')
             }
