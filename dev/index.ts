@@ -12,7 +12,7 @@ import { LOOPBACK } from './addresses';
 import { BrowserDateInput } from './browser/BrowserDateInput';
 import { exporter } from './browser/exporter';
 import { LeafletMapView } from './browser/LeafletMapView';
-import { nameSheets } from './browser/nameSheets';
+import { nameControls } from './browser/nameControls';
 import { secureStore } from './browser/secureStore';
 import { tileFiles } from './browser/tileFiles';
 import { createDevServices } from './services';
@@ -31,7 +31,7 @@ function start(): void {
       openSettings: async () => alert("Allow location in the browser's settings for this site."),
     },
   };
-  nameSheets();
+  nameControls();
   registerRootComponent(() => createElement(App, { services }));
 }
 

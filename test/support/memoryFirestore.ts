@@ -14,6 +14,13 @@ export function createMemoryFirestore() {
   const stored = new Map();
   const watchers = new Set();
 
+  /** As Firestore bills: a read for each document, and one even for a query that finds none. */
+  const usage = { reads: 0, writes: 0 };
+  function billed(found) {
+    usage.reads += Math.max(1, found.length);
+    return found;
+  }
+
   function matching({ collection, where = [] }, paths = [...stored.keys()]) {
     return paths
       .filter((path) => stored.has(path) && path.slice(0, path.lastIndexOf('/')) === collection)
@@ -24,6 +31,7 @@ export function createMemoryFirestore() {
   }
 
   function commit(writes) {
+    usage.writes += writes.length;
     for (const { path, data } of writes) {
       if (data) stored.set(path, overTheWire(data));
       else stored.delete(path);
@@ -32,8 +40,8 @@ export function createMemoryFirestore() {
   }
 
   const documents = {
-    readAll: async (paths) => paths.map((path) => overTheWire(stored.get(path))),
-    list: async (collection) => matching({ collection }),
+    readAll: async (paths) => billed(paths.map((path) => overTheWire(stored.get(path)))),
+    list: async (collection) => billed(matching({ collection })),
     async transact(decide) {
       const seen = new Map();
       const plan = await decide((paths) => {
@@ -63,22 +71,25 @@ export function createMemoryFirestore() {
     return {
       async read(path) {
         allow(path);
-        return overTheWire(stored.get(path));
+        return (await documents.readAll([path]))[0];
       },
       async query(query) {
         allow(query.collection);
-        return matching(query);
+        return billed(matching(query));
       },
       watch(query, onChanged) {
         const notify = (paths?) => {
           const changed = matching(query, paths);
-          if (changed.length > 0) onChanged(changed);
+          if (changed.length > 0) onChanged(billed(changed));
         };
+        usage.reads += 1;
         watchers.add(notify);
         notify();
         return () => watchers.delete(notify);
       },
       async write(writes) {
+        // The rules look the holding up once for the batch.
+        usage.reads += 1;
         writes.forEach((write) => allow(write.path, mayWrite(write)));
         commit(
           writes.map(({ path, fields }) => ({
@@ -91,5 +102,5 @@ export function createMemoryFirestore() {
     };
   }
 
-  return { documents, clientOf };
+  return { documents, clientOf, usage };
 }
