@@ -1,5 +1,6 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
@@ -62,6 +63,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'coverage/', 'test/.run/']),
   expoConfig,
   {
+    plugins: { 'simple-import-sort': importSort },
     settings: {
       'import/resolver': { typescript: true },
       // Libraries have no part in our import circles, and reading them takes minutes.
@@ -69,14 +71,7 @@ module.exports = defineConfig([
     },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': [
-        'error',
-        {
-          groups: ['builtin', ['external', 'internal'], ['parent', 'sibling', 'index']],
-          'newlines-between': 'always',
-          alphabetize: { order: 'asc', caseInsensitive: true },
-        },
-      ],
+      'simple-import-sort/imports': 'error',
       'no-nested-ternary': 'error',
     },
   },

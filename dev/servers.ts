@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 
 import { getRequestListener } from '@hono/node-server';
 
-import { PARTS, portOf, type Part, type Site } from './addresses';
+import { type Part, PARTS, portOf, type Site } from './addresses';
 
 export type Stop = () => Promise<void>;
 

@@ -3,7 +3,7 @@ import type { KeyValueStore } from '@xeira/mobile/src/services/storage';
 import type { Persistence } from 'firebase/auth';
 
 import { openEmulatedFirebase } from '../test/emulators/connect';
-import { urlOf, type Site } from './addresses';
+import { type Site, urlOf } from './addresses';
 
 /** The app's own clients, pointed at the local back end. */
 export function createDevServices(

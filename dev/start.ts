@@ -1,14 +1,15 @@
 /** `npm run dev` and `npm run dev:phone`. */
 import { join, resolve } from 'node:path';
 
-import { DEV_APP_PORT, urlOf, type Site } from './addresses';
+import { DEV_APP_PORT, type Site, urlOf } from './addresses';
 import { startBackEnd } from './backEnd';
 import { testCitizens } from './demo/citizens';
 import { farmFromFile } from './demo/landFile';
 import { runExpo } from './expo';
 import { siteFromEnvironment } from './site';
 
-const { XEIRA_HOST, XEIRA_LAND, INIT_CWD = '.' } = process.env;
+const phoneHost = process.env.XEIRA_HOST;
+const landFile = process.env.XEIRA_LAND;
 const forPhone = process.argv[2] === 'phone';
 
 const interruption = new AbortController();
@@ -16,11 +17,11 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
   process.on(signal, () => interruption.abort());
 
 async function main(): Promise<void> {
-  if (forPhone && !XEIRA_HOST) {
+  if (forPhone && !phoneHost) {
     throw new Error("Set XEIRA_HOST to this computer's address on the phone's network.");
   }
-  const site = siteFromEnvironment(DEV_APP_PORT, forPhone ? XEIRA_HOST : undefined);
-  const extraFarms = XEIRA_LAND ? [farmFromFile(resolve(INIT_CWD, XEIRA_LAND))] : [];
+  const site = siteFromEnvironment(DEV_APP_PORT, forPhone ? phoneHost : undefined);
+  const extraFarms = landFile ? [farmFromFile(resolve(process.env.INIT_CWD ?? '.', landFile))] : [];
 
   console.log('Starting the emulators and the stand-ins…');
   const stopBackEnd = await startBackEnd(site, testCitizens(extraFarms));

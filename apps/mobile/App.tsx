@@ -10,7 +10,7 @@ import { ToastProvider } from './src/components/Toast';
 import { PreferencesProvider } from './src/hooks/PreferencesProvider';
 import { Root } from './src/navigation/Root';
 import { ErrorScreen } from './src/screens/ErrorScreen';
-import { ServicesContext, type Services } from './src/services/services';
+import { type Services, ServicesContext } from './src/services/services';
 import { FONT_FILES } from './src/theme/fonts';
 
 void preventAutoHideAsync();

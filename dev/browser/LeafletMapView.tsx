@@ -1,11 +1,11 @@
 import 'leaflet/dist/leaflet.css';
 
 import type { Bounds } from '@xeira/domain';
-import { MARKER_SIZE, MAX_MAP_ZOOM } from '@xeira/mobile/src/services/mapView';
 import type { MapMarker, MapPolygon, MapViewProps } from '@xeira/mobile/src/services/mapView';
+import { MARKER_SIZE, MAX_MAP_ZOOM } from '@xeira/mobile/src/services/mapView';
 import * as Leaflet from 'leaflet';
-import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import type { CSSProperties, ReactNode } from 'react';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import { StoredTiles } from './storedTiles';

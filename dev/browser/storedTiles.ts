@@ -1,5 +1,5 @@
 import type { MapTiles } from '@xeira/mobile/src/services/mapView';
-import { GridLayer, Util, type Coords, type DoneCallback } from 'leaflet';
+import { type Coords, type DoneCallback, GridLayer, Util } from 'leaflet';
 
 const SIZE = 256;
 

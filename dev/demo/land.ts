@@ -1,6 +1,6 @@
 import { area } from '@turf/area';
-import { toHectares } from '@xeira/domain';
 import type { CadastralUnit, Crop, Enclosure, Land, Point, Rings, Shape } from '@xeira/domain';
+import { toHectares } from '@xeira/domain';
 import CheapRuler from 'cheap-ruler';
 import { Delaunay } from 'd3-delaunay';
 import { chunk, range, round, sumBy } from 'es-toolkit';

@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { parse } from 'node:path';
 
-import { readNumber, toHectares } from '@xeira/domain';
 import type { CadastralUnit, Enclosure, Shape } from '@xeira/domain';
-import { contractCompiler, definition, type Definition } from '@xeira/functions/src/schemas';
+import { readNumber, toHectares } from '@xeira/domain';
+import { contractCompiler, type Definition, definition } from '@xeira/functions/src/schemas';
 import { invariant, mapKeys } from 'es-toolkit';
 
 import type { Farm } from '../registry/desk';

@@ -28,7 +28,7 @@ export function drawParcels(random: Random, centre: Point, count: number, meanM2
   const place = placement(random, centre, Math.sqrt(meanM2));
 
   return seeds.slice(0, count).map((seed, index) => {
-    const outline = subdivide(cells.cellPolygon(index) as Xy[]);
+    const outline = subdivide(cells.cellPolygon(index));
     const rings = random.next() < HOLE_CHANCE ? [outline, holeAt(seed)] : [outline];
     return rings.map((ring) => ring.map(place));
   });

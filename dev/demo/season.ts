@@ -1,3 +1,4 @@
+import type { Day, Land, LandIndex } from '@xeira/domain';
 import {
   dayInGalicia,
   FIELD,
@@ -7,7 +8,6 @@ import {
   refOf,
   toHectares,
 } from '@xeira/domain';
-import type { Day, Land, LandIndex } from '@xeira/domain';
 import { memoize, range, round } from 'es-toolkit';
 
 import type { PastAction } from '../registry/desk';

@@ -7,9 +7,9 @@ import { Hono } from 'hono';
 import { html } from 'hono/html';
 import Provider from 'oidc-provider';
 
-import { urlOf, type Site } from '../addresses';
+import { type Site, urlOf } from '../addresses';
 import { DEV_CREDENTIALS } from '../credentials';
-import { page, type Markup } from '../page';
+import { type Markup, page } from '../page';
 import type { Citizen } from '../registry/ledger';
 
 type Citizens = ReadonlyMap<string, Citizen>;

@@ -3,7 +3,7 @@ import type { RegistryAction } from '@xeira/functions/src/registry/replies';
 import { contractCompiler, definition } from '@xeira/functions/src/schemas';
 import { invariant } from 'es-toolkit';
 
-import { record, type Citizen, type HoldingFile, type Ledger } from './ledger';
+import { type Citizen, type HoldingFile, type Ledger, record } from './ledger';
 
 export type PastAction = Readonly<{ status: ActionStatus; content: ActionContent }>;
 

@@ -1,7 +1,7 @@
 import type { RegistryAction } from '@xeira/functions/src/registry/replies';
 import { html } from 'hono/html';
 
-import { page, type Markup } from '../page';
+import { type Markup, page } from '../page';
 import type { Desk } from './desk';
 import { ACTION_TYPES, type Citizen, type Ledger } from './ledger';
 

@@ -1,7 +1,7 @@
 import type { RegistryOperation } from '@xeira/functions/src/registry/registry';
 import type { Replies } from '@xeira/functions/src/registry/replies';
 
-import { record, type Citizen, type HoldingFile, type Ledger } from './ledger';
+import { type Citizen, type HoldingFile, type Ledger, record } from './ledger';
 
 type Answer = Omit<Replies['Result'], 'changeId'>;
 

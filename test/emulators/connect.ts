@@ -1,9 +1,9 @@
-import { openFirebase, type Firebase } from '@xeira/mobile/src/platform/firebase/openFirebase';
+import { type Firebase, openFirebase } from '@xeira/mobile/src/platform/firebase/openFirebase';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { portOf, PROJECT_ID, urlOf, type Site } from '../../dev/addresses';
+import { portOf, PROJECT_ID, type Site, urlOf } from '../../dev/addresses';
 
 /** The app's own Firebase clients, pointed at the emulators. */
 export function openEmulatedFirebase(

@@ -6,7 +6,7 @@ import type { Readable } from 'node:stream';
 
 import execa from 'execa';
 
-import { portOf, PROJECT_ID, type Part, type Site } from '../../dev/addresses';
+import { type Part, portOf, PROJECT_ID, type Site } from '../../dev/addresses';
 import type { Stop } from '../../dev/servers';
 
 const ROOT = join(__dirname, '../..');

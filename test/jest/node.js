@@ -4,7 +4,7 @@ const path = require('node:path');
 const esmPackages = [
   '@mapbox',
   'cheap-ruler',
-  'd3-delaunay',
+  'd3-[a-z]+',
   'delaunator',
   'flatbush',
   'flatqueue',
@@ -16,12 +16,13 @@ const esmPackages = [
   'robust-predicates',
   'supercluster',
   'tinyqueue',
+  'uuid',
 ];
 
 /** The base of every suite that needs no React Native. */
 const nodeProject = {
   rootDir: path.join(__dirname, '../..'),
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/jest/timeZone.js',
   modulePathIgnorePatterns: ['<rootDir>/test/.run/', '<rootDir>/apps/[^/]+/dist/'],
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')})/)`],

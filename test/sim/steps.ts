@@ -20,10 +20,8 @@ function noteAuthor(world, localId, author) {
 }
 
 /** Runs a use case that a kill or a failed write may cut short. */
-async function asUser(phone, useCase) {
-  useCase(phone.workspace).catch(
-    (error) => error instanceof DiskError || phone.crashes.push(error)
-  );
+async function asUser(phone, act) {
+  act(phone.workspace).catch((error) => error instanceof DiskError || phone.crashes.push(error));
   await runToRest();
 }
 

@@ -1,5 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
+import catalogue from '../../data/contracts/action-types.json';
+
 const ORIGIN = [-8.7755, 42.5035];
 const ruler = new CheapRuler(ORIGIN[1], 'meters');
 
@@ -94,3 +96,5 @@ export function treatment(values = {}, overrides = {}) {
   const required = { product: 'Cobrex 50', dose: 1, doseUnit: 'kg_ha', treatedAreaHa: 1.2 };
   return content({ typeCode: 'treatment', values: { ...required, ...values }, ...overrides });
 }
+
+export const typeCalled = (code) => catalogue.types.find((type) => type.code === code);

@@ -1,8 +1,8 @@
-import { pathsOf, type Calls } from '@xeira/domain';
+import { type Calls, pathsOf } from '@xeira/domain';
 
 import { readInput } from './callInputs';
-import { requireSession, startSession } from './identity/sessions';
 import type { Credentials, SignInParts } from './identity/sessions';
+import { requireSession, startSession } from './identity/sessions';
 import type { Caller } from './link/caller';
 import { forwardRequests } from './link/forwardRequests';
 import { pullHolding } from './link/pullHolding';

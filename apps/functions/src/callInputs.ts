@@ -1,4 +1,4 @@
-import { LANGUAGES, LIMITS, type Calls } from '@xeira/domain';
+import { type Calls, LANGUAGES, LIMITS } from '@xeira/domain';
 import type { SchemaObject } from 'ajv';
 
 import { CallError } from './callError';

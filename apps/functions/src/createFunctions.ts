@@ -1,9 +1,9 @@
-import { FUNCTIONS_REGION, type Calls } from '@xeira/domain';
+import { type Calls, FUNCTIONS_REGION } from '@xeira/domain';
 import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
+import { type CallableFunction, type CallableOptions, onCall } from 'firebase-functions/https';
 
 import { answerCall, type ServerParts } from './answerCall';
 import { reportFailure } from './failures';

@@ -1,5 +1,5 @@
 import type { CallFailure } from '@xeira/domain';
-import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
 import { CallError } from './callError';

@@ -1,7 +1,6 @@
 /** What the phone refuses to save and the server refuses to take. */
 export const LIMITS = {
   elementsPerAction: 1000,
-  valuesPerAction: 200,
   notesLength: 1000,
   textLength: 200,
   labelLength: 60,

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-import { pathsOf, type Calls, type UserSession } from '@xeira/domain';
+import { type Calls, pathsOf, type UserSession } from '@xeira/domain';
 
 import { CallError } from '../callError';
 import type { Registry } from '../registry/registry';

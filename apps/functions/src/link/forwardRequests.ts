@@ -1,12 +1,12 @@
-import { dayInGalicia, indexLand } from '@xeira/domain';
 import type { ActionDocument, Forwarded, RequestRef, Verdict } from '@xeira/domain';
+import { dayInGalicia, indexLand } from '@xeira/domain';
 import { groupBy, once } from 'es-toolkit';
 
 import type { RegistryOperation } from '../registry/registry';
 import { appendToFeed } from '../store/feed';
 import { hasHolding, readActionTypes, readLand } from '../store/userStore';
 import type { Caller } from './caller';
-import { screenRequest, type Reference } from './screenRequest';
+import { type Reference, screenRequest } from './screenRequest';
 
 /** Takes the named requests from the caller's action documents to the registry, and back. */
 export async function forwardRequests(

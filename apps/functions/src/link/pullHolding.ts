@@ -1,7 +1,7 @@
-import { packLand, type ActionTypesDocument, type Pulled } from '@xeira/domain';
+import { type ActionTypesDocument, packLand, type Pulled } from '@xeira/domain';
 
 import { CallError } from '../callError';
-import { appendToFeed, readFeed, updateFeed, type Feed } from '../store/feed';
+import { appendToFeed, type Feed, readFeed, updateFeed } from '../store/feed';
 import { hasHolding, readLand } from '../store/userStore';
 import type { Caller } from './caller';
 import { retireMissing } from './retireMissing';

@@ -1,4 +1,3 @@
-import { copyIn, finaliseProblems, isEditable, slotsOf } from '@xeira/domain';
 import type {
   ActionContent,
   ActionDocument,
@@ -9,6 +8,7 @@ import type {
   Refusal,
   RequestRef,
 } from '@xeira/domain';
+import { copyIn, finaliseProblems, isEditable, slotsOf } from '@xeira/domain';
 import { attempt, difference } from 'es-toolkit';
 
 import type { RegistryOperation } from '../registry/registry';

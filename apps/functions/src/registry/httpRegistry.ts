@@ -3,7 +3,7 @@ import { chunk, uniqBy } from 'es-toolkit';
 
 import { CallError } from '../callError';
 import type { Registry, RegistryOperation } from './registry';
-import { isReply, toCopy, toOutcome, type Replies } from './replies';
+import { isReply, type Replies, toCopy, toOutcome } from './replies';
 import type { Exchange, RegistryReply } from './transport';
 
 const MAX_HOLDING_PAGES = 200;

@@ -1,5 +1,5 @@
-import { inBatches, packContent } from '@xeira/domain';
 import type { ActionDocument, FeedSpan, RegistryCopy } from '@xeira/domain';
+import { inBatches, packContent } from '@xeira/domain';
 import { orderBy, uniqBy } from 'es-toolkit';
 
 import type { ReadAll, Write } from './documents';

@@ -1,5 +1,5 @@
-import { unpackLand } from '@xeira/domain';
 import type { ActionType, ActionTypesDocument, Land, LandPart, UserPaths } from '@xeira/domain';
+import { unpackLand } from '@xeira/domain';
 
 import type { Documents } from './documents';
 

@@ -1,4 +1,4 @@
-import { elementKey, foldText, refOf, type ElementRef, type LandLabel } from '@xeira/domain';
+import { elementKey, type ElementRef, foldText, type LandLabel, refOf } from '@xeira/domain';
 
 import { changeLabel, listLabels } from '../db/repositories/labels';
 import type { Workspace } from './workspace';

@@ -1,4 +1,4 @@
-import { indexLand, type ActionType, type LandIndex } from '@xeira/domain';
+import { type ActionType, indexLand, type LandIndex } from '@xeira/domain';
 
 import type { Database } from '../db/database';
 import { readFact } from '../db/repositories/facts';

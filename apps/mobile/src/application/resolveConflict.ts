@@ -1,4 +1,4 @@
-import { contentOf, type Action } from '@xeira/domain';
+import { type Action, contentOf } from '@xeira/domain';
 
 import { removeActions } from '../db/repositories/actions';
 import { removeForm } from '../db/repositories/forms';

@@ -1,3 +1,4 @@
+import type { ActionContent, Problem } from '@xeira/domain';
 import {
   dayInGalicia,
   finaliseProblems,
@@ -5,7 +6,6 @@ import {
   isEditable,
   withStatus,
 } from '@xeira/domain';
-import type { ActionContent, Problem } from '@xeira/domain';
 
 import type { Transaction } from '../db/database';
 import { findActions, putActions } from '../db/repositories/actions';

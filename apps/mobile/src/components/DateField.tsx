@@ -5,7 +5,7 @@ import { formatLongDay } from '../i18n/dates';
 import { useWording } from '../i18n/wording';
 import { useServices } from '../services/services';
 import { usePalette } from '../theme/theme';
-import { FieldFrame, useBoxStyle, type FieldProps } from './FieldFrame';
+import { FieldFrame, type FieldProps, useBoxStyle } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@xeira/domain';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import SelectDropdown from 'react-native-select-dropdown';
 
 import { RADIUS, SPACE, TARGET, themedStyles } from '../theme/theme';
-import { FieldFrame, useBoxStyle, type FieldProps } from './FieldFrame';
+import { FieldFrame, type FieldProps, useBoxStyle } from './FieldFrame';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -32,8 +32,9 @@ export function SelectField({ options, value, onChange, ...frame }: Props): Reac
         statusBarTranslucent
         disableAutoScroll
         dropdownStyle={styles.menu}
+        // The library moves these props onto a TouchableOpacity, which ignores `role`.
         renderButton={() => (
-          <View role="button" aria-label={`${frame.label}: ${shown}`} style={boxStyle}>
+          <View accessibilityRole="button" aria-label={`${frame.label}: ${shown}`} style={boxStyle}>
             <Column grow>
               <Text ink={chosen ? 'ink' : 'muted'}>{shown}</Text>
             </Column>
@@ -41,7 +42,11 @@ export function SelectField({ options, value, onChange, ...frame }: Props): Reac
           </View>
         )}
         renderItem={(option: Option) => (
-          <View role="radio" aria-checked={option.value === value} style={styles.option}>
+          <View
+            accessibilityRole="radio"
+            aria-checked={option.value === value}
+            style={styles.option}
+          >
             <Column grow>
               <Text ink={option.value === '' ? 'muted' : 'ink'}>{option.label}</Text>
             </Column>

@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { TYPE } from '../theme/fonts';
 import { SPACE, themedStyles, usePalette } from '../theme/theme';
-import { FieldFrame, useBoxStyle, type FieldProps } from './FieldFrame';
+import { FieldFrame, type FieldProps, useBoxStyle } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Holding, LandLabel } from '@xeira/domain';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
 import type { Reference } from '../application/loadReference';
 import { listLabels } from '../db/repositories/labels';

@@ -1,13 +1,13 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { UserSession } from '@xeira/domain';
 import { intersection } from 'es-toolkit';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { openWorkspace, type Workspace } from '../application/workspace';
 import type { Database, Topic } from '../db/database';
 import { createRequiredContext } from '../lib/requiredContext';
-import { useServices, type Services } from '../services/services';
+import { type Services, useServices } from '../services/services';
 import { createTileCache, type TileCache } from '../tiles/cache';
 import { useForeground } from './useForeground';
 

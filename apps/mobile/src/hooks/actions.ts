@@ -1,13 +1,13 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { elementKey, harvestIntervalOf, onSameGround } from '@xeira/domain';
 import type { Action, Bounds, Day, ElementRef, HarvestInterval } from '@xeira/domain';
+import { elementKey, harvestIntervalOf, onSameGround } from '@xeira/domain';
 import { useMemo } from 'react';
 
 import { findActions } from '../db/repositories/actions';
 import * as search from '../db/repositories/actionSearch';
 import { findAnchorSites, findPointSites } from '../db/repositories/actionSites';
 import type { ActionFilter } from '../db/types';
-import { pinsIn, siteCellSize, type Pin } from '../map/pins';
+import { type Pin, pinsIn, siteCellSize } from '../map/pins';
 import { useHolding } from './HoldingProvider';
 import { useUser } from './UserProvider';
 import { useStored, useStoredOptions } from './useStored';

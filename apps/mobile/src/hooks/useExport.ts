@@ -1,12 +1,12 @@
 import { searchActions } from '../db/repositories/actionSearch';
 import type { ActionFilter } from '../db/types';
 import { useWording } from '../i18n/wording';
-import { fileNameOf, type Book } from '../recordBook/book';
+import { type Book, fileNameOf } from '../recordBook/book';
 import { toCsv } from '../recordBook/csv';
 import { toPrintable } from '../recordBook/printable';
 import { useServices } from '../services/services';
 import { useHolding } from './HoldingProvider';
-import { useCommand, type Command } from './useCommand';
+import { type Command, useCommand } from './useCommand';
 import { useUser } from './UserProvider';
 import { useToday } from './useToday';
 

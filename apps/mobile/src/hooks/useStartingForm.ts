@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
-import { openForm, type FormStart, type OpenedForm } from '../application/form/openForm';
+import { type FormStart, type OpenedForm, openForm } from '../application/form/openForm';
 import { useHolding } from './HoldingProvider';
 import { useUser } from './UserProvider';
 

@@ -1,4 +1,4 @@
-import { dayInGalicia, type Day } from '@xeira/domain';
+import { type Day, dayInGalicia } from '@xeira/domain';
 
 import { useServices } from '../services/services';
 

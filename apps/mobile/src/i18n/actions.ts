@@ -1,4 +1,3 @@
-import { FIELD, formatNumber, keyOnLine, labelIn, linesInUse, slotsOf } from '@xeira/domain';
 import type {
   ActionType,
   FieldDef,
@@ -7,6 +6,7 @@ import type {
   HarvestInterval,
   Slot,
 } from '@xeira/domain';
+import { FIELD, formatNumber, keyOnLine, labelIn, linesInUse, slotsOf } from '@xeira/domain';
 import { compact, omit } from 'es-toolkit';
 
 import { formatLongDay, formatNumericDay } from './dates';
@@ -80,6 +80,10 @@ export function describeDoses(wording: Wording, type: ActionType, values: FieldV
     return compact([text(FIELD.product), dose]).join(': ');
   });
   return compact(lines);
+}
+
+export function formatAmount({ amount, unit }: Readonly<{ amount: number; unit: string }>): string {
+  return `${formatNumber(amount, 4)} ${unit}`;
 }
 
 export function describeDeadline({ t }: Wording, daysLeft: number): string {

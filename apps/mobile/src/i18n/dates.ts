@@ -1,4 +1,4 @@
-import { isDay, localNoon, type Day, type Instant, type Language } from '@xeira/domain';
+import { type Day, type Instant, isDay, type Language, localNoon } from '@xeira/domain';
 import { format } from 'date-fns/format';
 import { es } from 'date-fns/locale/es';
 import { gl } from 'date-fns/locale/gl';

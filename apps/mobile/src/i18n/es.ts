@@ -292,7 +292,7 @@ export const es: typeof gl = {
     add: 'Añadir un producto a la mezcla',
     remove: 'Quitar el producto {{line}}',
     full: 'Una mezcla admite hasta {{limit}} productos.',
-    total: 'Producto necesario: {{amount}} {{unit}}',
+    total: 'Producto necesario',
     needsSprayVolume: 'Indique el volumen de caldo para saber el total',
   },
   fault: {

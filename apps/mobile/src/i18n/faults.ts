@@ -1,5 +1,5 @@
-import { formatNumber, keyOnLine, LINE_NUMBERS } from '@xeira/domain';
 import type { ActionType, Problem, Refusal } from '@xeira/domain';
+import { formatNumber, keyOnLine, LINE_NUMBERS } from '@xeira/domain';
 import { mapValues } from 'es-toolkit';
 
 import type { FormFault } from '../application/form/entries';

@@ -289,7 +289,7 @@ export const gl = {
     add: 'Engadir un produto á mestura',
     remove: 'Quitar o produto {{line}}',
     full: 'Unha mestura admite ata {{limit}} produtos.',
-    total: 'Produto necesario: {{amount}} {{unit}}',
+    total: 'Produto necesario',
     needsSprayVolume: 'Indique o volume de caldo para saber o total',
   },
   fault: {

@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 
-import { LANGUAGES, type Language } from '@xeira/domain';
+import { type Language, LANGUAGES } from '@xeira/domain';
 import { createInstance, type i18n } from 'i18next';
 
 import { es } from './es';

@@ -1,5 +1,5 @@
-import { cropName, elementKey, formatNumber, sigpacReference, toHectares } from '@xeira/domain';
 import type { ElementRef, LandElement, LandIndex } from '@xeira/domain';
+import { cropName, elementKey, formatNumber, sigpacReference, toHectares } from '@xeira/domain';
 
 import { joinParts, type Wording } from './wording';
 

@@ -1,4 +1,4 @@
-import { createContext, use, type Context } from 'react';
+import { type Context, createContext, use } from 'react';
 
 /** A context with no default, and the hook that reads it. */
 export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {

@@ -1,5 +1,5 @@
-import { around, boundsOf, distanceToShapeM, isParcel, joined, parcelsOf } from '@xeira/domain';
 import type { Bounds, ElementOf, ElementRef, LandElement, LandIndex, Point } from '@xeira/domain';
+import { around, boundsOf, distanceToShapeM, isParcel, joined, parcelsOf } from '@xeira/domain';
 import { sortBy } from 'es-toolkit';
 import Flatbush from 'flatbush';
 
@@ -17,7 +17,7 @@ export function atlasOf(land: LandIndex): Atlas {
 }
 
 function buildAtlas(land: LandIndex): Atlas {
-  const elements = land.current.filter((element) => element.kind !== 'crop');
+  const elements = land.present.filter((element) => element.kind !== 'crop');
   if (elements.length === 0) return { bounds: null, within: () => [] };
 
   const index = new Flatbush(elements.length);

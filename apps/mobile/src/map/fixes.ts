@@ -1,5 +1,5 @@
-import { distanceToShapeM } from '@xeira/domain';
 import type { ElementRef, LandIndex, Point } from '@xeira/domain';
+import { distanceToShapeM } from '@xeira/domain';
 
 import type { Fix } from '../services/location';
 import { shapesOf } from './atlas';

@@ -1,4 +1,4 @@
-import { widened, type Bounds } from '@xeira/domain';
+import { type Bounds, widened } from '@xeira/domain';
 
 const GALICIA: Bounds = [-9.3, 41.8, -6.7, 43.8];
 

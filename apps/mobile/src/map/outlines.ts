@@ -1,9 +1,9 @@
-import { boundsOf, centreOf, commonPart, elementKey, partsOf, perShape } from '@xeira/domain';
 import type { Bounds, ElementRef, LandIndex, LngLat, Rings } from '@xeira/domain';
+import { boundsOf, centreOf, commonPart, elementKey, partsOf, perShape } from '@xeira/domain';
 import { polygonHull } from 'd3-polygon';
 import { groupBy, once, sortBy, uniq } from 'es-toolkit';
 
-import { atlasOf, shapesOf, type ShapedElement } from './atlas';
+import { atlasOf, type ShapedElement, shapesOf } from './atlas';
 import { cellSize } from './framing';
 import type { Look, ShownLayers } from './layers';
 
@@ -82,5 +82,5 @@ function toOutline(group: readonly Piece[]): Outline[] {
   if (!first || group.length === 1) return [...group];
   const hull = polygonHull(group.flatMap((piece) => piece.hull()));
   const key = group.map((piece) => piece.key).join('+');
-  return hull ? [{ key, look: first.look, rings: [hull] }] : [];
+  return hull ? [{ key, look: first.look, rings: [[...hull, ...hull.slice(0, 1)]] }] : [];
 }

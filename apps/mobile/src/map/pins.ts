@@ -1,4 +1,3 @@
-import { centreOf, commonPart, interiorPoint, joined } from '@xeira/domain';
 import type {
   ActionStatus,
   Bounds,
@@ -7,6 +6,7 @@ import type {
   LandIndex,
   Point,
 } from '@xeira/domain';
+import { centreOf, commonPart, interiorPoint, joined } from '@xeira/domain';
 import { compact, sumBy } from 'es-toolkit';
 import Supercluster from 'supercluster';
 

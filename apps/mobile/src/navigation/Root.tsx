@@ -1,8 +1,8 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useToast } from '../components/Toast';
-import { HoldingProvider, SwitchHoldingContext, type Destination } from '../hooks/HoldingProvider';
+import { type Destination, HoldingProvider, SwitchHoldingContext } from '../hooks/HoldingProvider';
 import { useObservable } from '../hooks/useObservable';
 import { UserProvider, useUser } from '../hooks/UserProvider';
 import { describeReport } from '../i18n/sync';

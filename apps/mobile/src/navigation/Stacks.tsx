@@ -1,6 +1,6 @@
-import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { ActionDetailScreen } from '../screens/detail/ActionDetailScreen';
 import { ElementDetailScreen } from '../screens/element/ElementDetailScreen';

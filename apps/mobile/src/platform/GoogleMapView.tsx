@@ -1,10 +1,10 @@
-import { centreOf, type Bounds, type LngLat } from '@xeira/domain';
-import { memo, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { type Bounds, centreOf, type LngLat } from '@xeira/domain';
+import { memo, type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, Polygon, PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
 import type { LatLng, Region } from 'react-native-maps';
+import MapView, { Marker, Polygon, PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
 
-import { MAX_MAP_ZOOM, type MapPolygon, type MapViewProps } from '../services/mapView';
+import { type MapPolygon, type MapViewProps, MAX_MAP_ZOOM } from '../services/mapView';
 
 const ANCHORS = { centre: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 

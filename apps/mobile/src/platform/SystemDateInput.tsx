@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { dayInGalicia, localDay, localNoon } from '@xeira/domain';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform, TouchableOpacity } from 'react-native';
 
 import type { DateInputProps } from '../services/dateInput';
@@ -34,7 +34,7 @@ export function SystemDateInput(props: DateInputProps): ReactNode {
 
   return (
     <>
-      <TouchableOpacity role="button" aria-label={label} onPress={open}>
+      <TouchableOpacity accessibilityRole="button" aria-label={label} onPress={open}>
         {children}
       </TouchableOpacity>
       {isUnfolded && (

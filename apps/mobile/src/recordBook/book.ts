@@ -1,9 +1,9 @@
-import { elementKey, labelIn, parcelsOf } from '@xeira/domain';
 import type { Action, Day, FieldDef, Holding } from '@xeira/domain';
+import { elementKey, labelIn, parcelsOf } from '@xeira/domain';
 import { compact } from 'es-toolkit';
 
 import type { Reference } from '../application/loadReference';
-import { elementTitle, officialReference, type NamedLand } from '../i18n/land';
+import { elementTitle, type NamedLand, officialReference } from '../i18n/land';
 import type { Wording } from '../i18n/wording';
 
 export type Book = Reference &

@@ -1,12 +1,12 @@
-import { FIELD, formatNumber, keyOnLine, linesInUse, toHectares } from '@xeira/domain';
 import type { Action, FieldDef } from '@xeira/domain';
+import { FIELD, formatNumber, keyOnLine, linesInUse, toHectares } from '@xeira/domain';
 import { compact, uniq } from 'es-toolkit';
 import { unparse } from 'papaparse';
 
 import { typeOf } from '../application/loadReference';
 import { describeStrayValues, formatValue, typeName } from '../i18n/actions';
 import { formatNumericDay } from '../i18n/dates';
-import { columnOf, landLines, standingOf, type Book } from './book';
+import { type Book, columnOf, landLines, standingOf } from './book';
 
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,4 +1,4 @@
-import { keyOnLine, linesInUse, type Action, type ActionType, type FieldDef } from '@xeira/domain';
+import { type Action, type ActionType, type FieldDef, keyOnLine, linesInUse } from '@xeira/domain';
 import { groupBy, omit } from 'es-toolkit';
 
 import { typeOf } from '../application/loadReference';
@@ -6,8 +6,8 @@ import { describeValues, formatValue, typeName } from '../i18n/actions';
 import { formatNumericDay } from '../i18n/dates';
 import { formatArea } from '../i18n/land';
 import { joinParts } from '../i18n/wording';
-import { columnOf, landLines, standingOf, type Book } from './book';
-import { markup, type Markup } from './markup';
+import { type Book, columnOf, landLines, standingOf } from './book';
+import { type Markup, markup } from './markup';
 
 /** A phone's print engine runs out of memory on a much longer book. */
 export const MAX_PRINTED_ACTIONS = 3000;

@@ -1,5 +1,5 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 

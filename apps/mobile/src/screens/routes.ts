@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -11,7 +11,7 @@ import type { FormStart } from '../application/form/openForm';
 import type { ActionFilter } from '../db/types';
 
 export type TabRoutes = {
-  Map: { show?: ElementRef } | undefined;
+  Map: { show?: readonly ElementRef[] } | undefined;
   Actions: { element?: ElementRef } | undefined;
   Sync: undefined;
   Settings: undefined;

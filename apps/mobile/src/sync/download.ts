@@ -1,5 +1,5 @@
-import { unpackLand } from '@xeira/domain';
 import type { ActionType, ActionTypesDocument, LandPart, Pulled } from '@xeira/domain';
+import { unpackLand } from '@xeira/domain';
 import { chunk } from 'es-toolkit';
 
 import { findUnsentActions, putActions } from '../db/repositories/actions';
@@ -10,7 +10,7 @@ import {
   replaceLand,
 } from '../db/repositories/reference';
 import type { StoredAction } from '../db/types';
-import { isCloudError, type CloudError } from '../services/cloud';
+import { type CloudError, isCloudError } from '../services/cloud';
 import { readFeed } from './feed';
 import { downloadLabels } from './labels';
 import type { Link } from './link';

@@ -1,4 +1,4 @@
-import { copyIn, type ActionDocument, type FeedSpan, type Identified } from '@xeira/domain';
+import { type ActionDocument, copyIn, type FeedSpan, type Identified } from '@xeira/domain';
 import { chunk, compact, range } from 'es-toolkit';
 
 import { findActions, putActions } from '../db/repositories/actions';

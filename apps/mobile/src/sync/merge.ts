@@ -1,5 +1,5 @@
-import { hasSameContent, withStatus } from '@xeira/domain';
 import type { Outcome, Refusal, RegistryCopy } from '@xeira/domain';
+import { hasSameContent, withStatus } from '@xeira/domain';
 import { isEqual } from 'es-toolkit';
 
 import type { StoredAction } from '../db/types';

@@ -1,5 +1,5 @@
-import { contentOf, withStatus } from '@xeira/domain';
 import type { ActionContent, Instant, Operation } from '@xeira/domain';
+import { contentOf, withStatus } from '@xeira/domain';
 
 import type { StoredAction } from '../db/types';
 import type { System } from '../services/system';

@@ -6,7 +6,7 @@ import { CloudError, type CloudFailure } from '../services/cloud';
 import { downloadHoldingList, downloadHoldings } from './download';
 import { uploadLabels } from './labels';
 import type { Link } from './link';
-import { uploadActions, type Tally } from './upload';
+import { type Tally, uploadActions } from './upload';
 
 export type SyncOutcome = 'done' | 'offline' | 'unavailable' | 'session_ended' | 'failed';
 

@@ -1,8 +1,8 @@
-import { inBatches, packContent } from '@xeira/domain';
 import type { ActionDocument, ChangeRequest, Forwarded, Verdict } from '@xeira/domain';
+import { inBatches, packContent } from '@xeira/domain';
 import { groupBy } from 'es-toolkit';
 
-import { isCloudError, type CloudWrite } from '../services/cloud';
+import { type CloudWrite, isCloudError } from '../services/cloud';
 import type { Link } from './link';
 
 const WRITES_PER_BATCH = 100;

@@ -1,5 +1,5 @@
-import { contentOf, inBatches, LIMITS } from '@xeira/domain';
 import type { ChangeRequest, Forwarded } from '@xeira/domain';
+import { contentOf, inBatches, LIMITS } from '@xeira/domain';
 import { chunk, compact, partition } from 'es-toolkit';
 
 import { findActions, putActions, removeActions } from '../db/repositories/actions';

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PALETTES, type Palette } from './palettes';
+import { type Palette, PALETTES } from './palettes';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 

@@ -1,5 +1,5 @@
 import { pointToTile, type Tile } from '@mapbox/tilebelt';
-import { boundsOf, isParcel, widened, type Bounds, type LandIndex } from '@xeira/domain';
+import { type Bounds, boundsOf, isParcel, type LandIndex, widened } from '@xeira/domain';
 import { range, uniqBy } from 'es-toolkit';
 
 import { atlasOf } from '../map/atlas';
@@ -28,7 +28,7 @@ export function planTiles(land: LandIndex): Tile[] {
   const { bounds } = atlasOf(land);
   if (!bounds) return [];
   const box = widened(bounds, MARGIN_M);
-  const parcels = land.current.filter(isParcel).map(({ geometry }) => boundsOf(geometry));
+  const parcels = land.present.filter(isParcel).map(({ geometry }) => boundsOf(geometry));
 
   return range(MIN_TILE_ZOOM, MAX_TILE_ZOOM + 1).flatMap((zoom) => {
     const { columns, rows } = gridOver(box, zoom);

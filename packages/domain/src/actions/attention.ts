@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '../calendar';
+import { type Day, daysBetween } from '../calendar';
 import type { Action } from './model';
 
 /** The law gives these types a month to reach the registry. */

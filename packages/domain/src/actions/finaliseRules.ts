@@ -1,6 +1,6 @@
-import { isDay, isTimeOfDay, oneYearBefore, type Day } from '../calendar';
-import { isInHolding, toHectares, toSquareMetres, type LandIndex } from '../land/landIndex';
-import { FIELD, type ActionType, type FieldDef } from './actionType';
+import { type Day, isDay, isTimeOfDay, oneYearBefore } from '../calendar';
+import { isInHolding, type LandIndex, toHectares, toSquareMetres } from '../land/landIndex';
+import { type ActionType, FIELD, type FieldDef } from './actionType';
 import type { ActionContent, Fault, FieldValue, Problem } from './model';
 import { slotsOf } from './productLines';
 

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 
-import { plusDays, type Day } from '../calendar';
+import { type Day, plusDays } from '../calendar';
 import { FIELD } from './actionType';
 import type { ActionContent } from './model';
 import { keyOnLine, LINE_NUMBERS } from './productLines';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { LIMITS } from '../limits';
-import { FIELD, type ActionType, type FieldDef } from './actionType';
+import { type ActionType, FIELD, type FieldDef } from './actionType';
 import type { ActionContent, FieldValues } from './model';
 
 export const LINE_NUMBERS: readonly number[] = range(1, LIMITS.productLines + 1);
@@ -31,6 +31,21 @@ export function slotsOf(type: ActionType, values: Filled): Slot[] {
       .filter((field) => Boolean(field.repeats) === repeats)
       .map((field) => ({ field, line, key: keyOnLine(field.key, line) }));
   return [...linesInUse(type, values).flatMap((line) => slotsOn(line, true)), ...slotsOn(1, false)];
+}
+
+/** One product line's values, under the keys of another: by default, the bare ones. */
+export function lineValues<Value>(
+  type: ActionType,
+  values: Readonly<Record<string, Value>>,
+  line: number,
+  asLine = 1
+): Record<string, Value> {
+  return Object.fromEntries(
+    type.fields.flatMap(({ key, repeats }) => {
+      const value = values[keyOnLine(key, line)];
+      return repeats && value !== undefined ? [[keyOnLine(key, asLine), value]] : [];
+    })
+  );
 }
 
 export function productNames(values: FieldValues): string[] {

@@ -1,7 +1,7 @@
 import { sumBy, uniq } from 'es-toolkit';
 
-import { elementKey } from './model';
 import type { ElementKind, ElementOf, ElementRef, Land, LandElement } from './model';
+import { elementKey } from './model';
 
 const M2_PER_HA = 10_000;
 
@@ -18,7 +18,7 @@ export type LandIndex = Readonly<{
   version: string;
   all: readonly LandElement[];
   /** The elements that are in the holding today. */
-  current: readonly LandElement[];
+  present: readonly LandElement[];
   /** Finds retired elements too. */
   find: <Kind extends ElementKind>(ref: { kind: Kind; id: string }) => ElementOf<Kind> | undefined;
   /** A crop or a unit stands for its enclosures. None comes twice. */
@@ -31,9 +31,9 @@ export type LandIndex = Readonly<{
 
 export function indexLand(land: Land): LandIndex {
   const elements = elementsOf(land);
-  const current = elements.filter((element) => !element.retired);
+  const present = elements.filter((element) => !element.retired);
   const byKey = new Map(elements.map((element) => [elementKey(element), element]));
-  const latestCrops = latestCropsByEnclosure(current);
+  const latestCrops = latestCropsByEnclosure(present);
 
   function find<Kind extends ElementKind>(ref: {
     kind: Kind;
@@ -79,7 +79,7 @@ export function indexLand(land: Land): LandIndex {
     );
   }
 
-  return { version: land.version, all: elements, current, find, enclosuresOf, areaM2, cropsOn };
+  return { version: land.version, all: elements, present, find, enclosuresOf, areaM2, cropsOn };
 }
 
 export function isInHolding(land: LandIndex, ref: ElementRef): boolean {

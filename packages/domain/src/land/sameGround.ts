@@ -1,6 +1,6 @@
 import { range, uniqBy } from 'es-toolkit';
 
-import { commonPart, type Bounds } from './bounds';
+import { type Bounds, commonPart } from './bounds';
 import { boundsOf, containsPoint, distanceToEdgeM, interiorPoint } from './geometry';
 import type { LandIndex } from './landIndex';
 import { elementKey, type ElementOf, type ElementRef, type Point, type Shape } from './model';

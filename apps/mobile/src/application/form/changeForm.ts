@@ -1,5 +1,5 @@
-import { keyOnLine, LINE_NUMBERS, linesInUse } from '@xeira/domain';
 import type { ActionType, FieldDef, FieldValues } from '@xeira/domain';
+import { keyOnLine, LINE_NUMBERS, linesInUse, lineValues } from '@xeira/domain';
 import { omit } from 'es-toolkit';
 
 import type { ActionForm, Entries } from '../../db/types';
@@ -33,7 +33,7 @@ export function withProduct(
     form,
     type,
     keysOn([line], fields),
-    moved(toEntries(product), fields, 1, line)
+    lineValues(type, toEntries(product), 1, line)
   );
 }
 
@@ -41,27 +41,12 @@ export function withoutLine(form: ActionForm, type: ActionType, removed: number)
   const fields = type.fields.filter((field) => field.repeats);
   const entries = form.entriesByType[type.code] ?? {};
   const kept = LINE_NUMBERS.filter((line) => line !== removed)
-    .map((line, index) => moved(entries, fields, line, index + 1))
+    .map((line, index) => lineValues(type, entries, line, index + 1))
     .reduce((all, ofLine) => ({ ...all, ...ofLine }));
   return {
     ...withEntries(form, type, keysOn(LINE_NUMBERS, fields), kept),
     lineCount: form.lineCount - 1,
   };
-}
-
-/** One line's values, under the keys of another. */
-export function moved<Value>(
-  values: Readonly<Record<string, Value>>,
-  fields: readonly FieldDef[],
-  from: number,
-  to: number
-): Record<string, Value> {
-  return Object.fromEntries(
-    fields.flatMap(({ key }) => {
-      const value = values[keyOnLine(key, from)];
-      return value === undefined ? [] : [[keyOnLine(key, to), value]];
-    })
-  );
 }
 
 function keysOn(lines: readonly number[], fields: readonly FieldDef[]): string[] {

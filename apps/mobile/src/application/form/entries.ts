@@ -1,5 +1,5 @@
-import { FIELD, formatNumber, LIMITS, readNumber, readTimeOfDay } from '@xeira/domain';
 import type { Fault, FieldDef, FieldValue, FieldValues } from '@xeira/domain';
+import { FIELD, formatNumber, LIMITS, readNumber, readTimeOfDay } from '@xeira/domain';
 import { mapValues } from 'es-toolkit';
 
 import type { Entries } from '../../db/types';

@@ -1,8 +1,6 @@
-import { foldText, linesInUse, productNames, slotsOf } from '@xeira/domain';
 import type { ActionContent, ActionType, ElementRef, FieldDef, FieldValues } from '@xeira/domain';
+import { foldText, linesInUse, lineValues, productNames, slotsOf } from '@xeira/domain';
 import { pick, uniqBy } from 'es-toolkit';
-
-import { moved } from './changeForm';
 
 export type FormMemory = Readonly<{
   /** Products and whole mixes used before, each as it was used last. */
@@ -28,11 +26,10 @@ export function recall(type: ActionType, earlier: readonly ActionContent[]): For
   const mixes = distinct(
     earlier.map(({ values }) => valuesWhere(values, (field) => field.followsProduct))
   );
-  const repeating = type.fields.filter((field) => field.repeats);
   return {
     mixes,
     products: distinct(
-      mixes.flatMap((mix) => linesInUse(type, mix).map((line) => moved(mix, repeating, line, 1)))
+      mixes.flatMap((mix) => linesInUse(type, mix).map((line) => lineValues(type, mix, line)))
     ),
     carried: valuesWhere(earlier[0]?.values ?? {}, (field) => field.carriesOver),
     lastLand: earlier.find(({ elementRefs }) => elementRefs.length > 0)?.elementRefs ?? [],

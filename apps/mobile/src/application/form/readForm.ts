@@ -1,4 +1,3 @@
-import { cropName, FIELD, LIMITS, slotsOf, toHectares } from '@xeira/domain';
 import type {
   ActionContent,
   ActionType,
@@ -8,10 +7,11 @@ import type {
   LandIndex,
   Problem,
 } from '@xeira/domain';
+import { cropName, FIELD, LIMITS, slotsOf, toHectares } from '@xeira/domain';
 import { uniq } from 'es-toolkit';
 
 import type { ActionForm, Entries } from '../../db/types';
-import { readEntry, toEntries, type FormFault } from './entries';
+import { type FormFault, readEntry, toEntries } from './entries';
 
 export type FormPath = Problem['path'] | 'notes';
 

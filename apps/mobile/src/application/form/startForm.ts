@@ -1,9 +1,9 @@
-import { contentOf, linesInUse, slotsOf } from '@xeira/domain';
 import type { Action, FieldValues } from '@xeira/domain';
+import { contentOf, linesInUse, slotsOf } from '@xeira/domain';
 import { mapValues, omit, omitBy } from 'es-toolkit';
 
 import type { ActionForm } from '../../db/types';
-import { typeOf, type Reference } from '../loadReference';
+import { type Reference, typeOf } from '../loadReference';
 import { toEntries } from './entries';
 import { valuesFromLand } from './readForm';
 

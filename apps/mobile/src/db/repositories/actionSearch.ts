@@ -1,4 +1,4 @@
-import { searchWords, type Action, type Day } from '@xeira/domain';
+import { type Action, type Day, searchWords } from '@xeira/domain';
 import { compact } from 'es-toolkit';
 
 import type { SqlValue } from '../../services/storage';

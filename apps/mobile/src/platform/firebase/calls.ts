@@ -1,5 +1,5 @@
 import type { CallFailure, Calls } from '@xeira/domain';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { type Functions, httpsCallable } from 'firebase/functions';
 
 import { CloudError, type CloudFailure } from '../../services/cloud';
 

@@ -1,5 +1,6 @@
 import type { Identified } from '@xeira/domain';
 import { noop, withTimeout } from 'es-toolkit';
+import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase/firestore';
 import {
   collection,
   disableNetwork,
@@ -12,9 +13,8 @@ import {
   where,
   writeBatch,
 } from 'firebase/firestore';
-import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase/firestore';
 
-import { CloudError, type Cloud, type CloudQuery } from '../../services/cloud';
+import { type Cloud, CloudError, type CloudQuery } from '../../services/cloud';
 import { callFunction, toCloudError } from './calls';
 import type { Firebase } from './openFirebase';
 

@@ -1,4 +1,4 @@
-import { isEditable, type Action } from '@xeira/domain';
+import { type Action, isEditable } from '@xeira/domain';
 import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
@@ -7,6 +7,7 @@ import { typeOf } from '../../application/loadReference';
 import { keepMyValues } from '../../application/resolveConflict';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConfirmedButton } from '../../components/ConfirmedButton';
 import { Fact } from '../../components/Fact';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -15,12 +16,11 @@ import { useAction } from '../../hooks/actions';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
-import { typeName, type FactText } from '../../i18n/actions';
+import { type FactText, typeName } from '../../i18n/actions';
 import { landSummary } from '../../i18n/land';
 import { useWording } from '../../i18n/wording';
 import { CONCERN_SIGNS } from '../../theme/symbols';
 import { useHoldingNavigation } from '../routes';
-import { ConfirmedButton } from '../../components/ConfirmedButton';
 import { factsOf } from './facts';
 
 /** What a conflict copy has that the registry's version does not, and the ways to settle it. */

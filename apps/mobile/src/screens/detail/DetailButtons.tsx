@@ -1,4 +1,4 @@
-import { contentOf, isEditable, type Action } from '@xeira/domain';
+import { type Action, contentOf, isEditable } from '@xeira/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

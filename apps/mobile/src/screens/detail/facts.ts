@@ -1,6 +1,6 @@
-import { formatNumber, type ActionContent } from '@xeira/domain';
+import { type ActionContent, formatNumber } from '@xeira/domain';
 
-import { typeOf, type Reference } from '../../application/loadReference';
+import { type Reference, typeOf } from '../../application/loadReference';
 import { describePoint, describeValues, type FactText } from '../../i18n/actions';
 import { formatLongDay } from '../../i18n/dates';
 import type { Wording } from '../../i18n/wording';

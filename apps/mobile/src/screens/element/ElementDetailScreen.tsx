@@ -1,5 +1,5 @@
-import { elementKey, isInHolding, type ElementRef } from '@xeira/domain';
-import { useMemo, useState, type ReactNode } from 'react';
+import { elementKey, type ElementRef, isInHolding } from '@xeira/domain';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { nameElement } from '../../application/labelLand';
@@ -24,6 +24,7 @@ import { ELEMENT_ICONS } from '../../theme/symbols';
 import { SPACE } from '../../theme/theme';
 import type { HoldingScreenProps } from '../routes';
 import { ActionList } from '../shared/ActionList';
+import { ShowOnMapButton } from '../shared/ShowOnMapButton';
 import { ElementFacts } from './ElementFacts';
 
 export function ElementDetailScreen({
@@ -57,14 +58,7 @@ export function ElementDetailScreen({
       {!isCurrent && <Notice tone="info" icon="archive-outline" text={t('element.retired')} />}
       <SafeToHarvest elementKeys={elementKeys} />
       <ElementFacts element={element} />
-      <Button
-        kind="secondary"
-        icon="map-marker-radius-outline"
-        label={t('element.showOnMap')}
-        onPress={() =>
-          navigation.popTo('Tabs', { screen: 'Map', params: { show: { ...element } } })
-        }
-      />
+      <ShowOnMapButton refs={chosen} />
       <Section title={t('tabs.Actions')} />
     </Column>
   );

@@ -1,4 +1,4 @@
-import { cropName, isParcel, onSameGround, sigpacReference, type ElementRef } from '@xeira/domain';
+import { cropName, type ElementRef, isParcel, onSameGround, sigpacReference } from '@xeira/domain';
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 

@@ -6,8 +6,8 @@ import type { FormRoutes, HoldingScreenProps } from '../routes';
 import { MissingAction } from '../shared/MissingAction';
 import { FieldsScreen } from './FieldsScreen';
 import { FormProvider } from './FormProvider';
-import { LandMapScreen, PinMapScreen } from './MapScreens';
 import { LandScreen } from './LandScreen';
+import { LandMapScreen, PinMapScreen } from './MapScreens';
 
 const Stack = createNativeStackNavigator<FormRoutes>();
 

@@ -1,6 +1,6 @@
-import { FIELD, isDosedBySpray, plusDays, type ActionType, type FieldDef } from '@xeira/domain';
+import { type ActionType, FIELD, type FieldDef, isDosedBySpray, plusDays } from '@xeira/domain';
 import { partition } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';

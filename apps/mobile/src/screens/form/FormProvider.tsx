@@ -1,6 +1,6 @@
 import { refOf } from '@xeira/domain';
 import { isEqual } from 'es-toolkit';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OpenedForm } from '../../application/form/openForm';

@@ -1,5 +1,5 @@
 import type { LandLabel } from '@xeira/domain';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { removeGroup } from '../../application/labelLand';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@xeira/domain';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findGroup, saveGroup } from '../../application/labelLand';
@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
-import { useFormNavigation, type FormScreenProps } from '../routes';
+import { type FormScreenProps, useFormNavigation } from '../routes';
 import { ElementRow } from '../shared/ElementRow';
 import { LandBrowser } from '../shared/LandBrowser';
 import { Groups } from './Groups';

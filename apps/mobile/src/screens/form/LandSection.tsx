@@ -1,4 +1,4 @@
-import { elementKey, isInHolding, type ElementRef } from '@xeira/domain';
+import { elementKey, type ElementRef, isInHolding } from '@xeira/domain';
 import type { ReactNode } from 'react';
 
 import { Card } from '../../components/Card';

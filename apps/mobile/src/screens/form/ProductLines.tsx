@@ -1,13 +1,4 @@
-import {
-  FIELD,
-  formatNumber,
-  keyOnLine,
-  LIMITS,
-  LINE_NUMBERS,
-  productNames,
-  productNeeded,
-} from '@xeira/domain';
-import type { FieldValues } from '@xeira/domain';
+import { FIELD, keyOnLine, LIMITS, LINE_NUMBERS, productNames } from '@xeira/domain';
 import type { ReactNode } from 'react';
 
 import { withMix, withoutLine, withProduct } from '../../application/form/changeForm';
@@ -18,7 +9,6 @@ import { Chip, ChipStrip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Section } from '../../components/Section';
-import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useWording } from '../../i18n/wording';
 import { useFilledForm } from './filledForm';
@@ -112,26 +102,6 @@ function ProductLine({ line }: Readonly<{ line: number }>): ReactNode {
       {type.fields.map(
         (field) => field.repeats && <ValueField key={field.key} field={field} line={line} />
       )}
-      <TotalNeeded values={content.values} line={line} />
     </Card>
-  );
-}
-
-function TotalNeeded({ values, line }: Readonly<{ values: FieldValues; line: number }>): ReactNode {
-  const { t } = useWording();
-  const needed = productNeeded(values, line);
-  if (!needed) return null;
-  return (
-    <Row>
-      {needed.kind === 'amount' ? (
-        <Tag
-          icon="beaker-outline"
-          tone="accent"
-          label={t('mix.total', { amount: formatNumber(needed.amount, 4), unit: needed.unit })}
-        />
-      ) : (
-        <Tag icon="beaker-question-outline" tone="info" label={t('mix.needsSprayVolume')} />
-      )}
-    </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { FIELD, formatNumber, isDay, keyOnLine, labelIn, type FieldDef } from '@xeira/domain';
+import { FIELD, type FieldDef, formatNumber, isDay, keyOnLine, labelIn } from '@xeira/domain';
 import type { ReactNode } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 
@@ -17,6 +17,7 @@ import { useWording } from '../../i18n/wording';
 import { useFilledForm } from './filledForm';
 import { useForm } from './FormProvider';
 import { Flaggable } from './FormScroll';
+import { TotalNeeded } from './TotalNeeded';
 
 type Entry = Entries[string];
 
@@ -43,6 +44,7 @@ export function ValueField({
         hint={field.expected && !(key in content.values) ? wording.t('form.expected') : undefined}
         error={fault && describeFault(wording, fault)}
       />
+      {field.key === FIELD.doseUnit && <TotalNeeded values={content.values} line={line} />}
       {fault?.code === 'ambiguous' && (
         <Row wrap>
           {[fault.asDecimal, fault.asThousands].map((meant) => (

@@ -1,8 +1,8 @@
-import { finaliseProblems, type ActionType } from '@xeira/domain';
+import { type ActionType, finaliseProblems } from '@xeira/domain';
 import { useMemo } from 'react';
 
-import { recall, type FormMemory } from '../../application/form/memory';
-import { readForm, type FormFaults, type FormReading } from '../../application/form/readForm';
+import { type FormMemory, recall } from '../../application/form/memory';
+import { type FormFaults, type FormReading, readForm } from '../../application/form/readForm';
 import { useRecentActions } from '../../hooks/actions';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useToday } from '../../hooks/useToday';

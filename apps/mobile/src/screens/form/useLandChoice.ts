@@ -1,4 +1,4 @@
-import { elementKey, isInHolding, refOf, type ElementRef } from '@xeira/domain';
+import { elementKey, type ElementRef, isInHolding, refOf } from '@xeira/domain';
 import { differenceBy, unionBy } from 'es-toolkit';
 
 import { useHolding } from '../../hooks/HoldingProvider';

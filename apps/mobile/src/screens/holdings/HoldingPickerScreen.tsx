@@ -1,6 +1,6 @@
 import { foldText, searchWords } from '@xeira/domain';
 import { sortBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ import { TabScreen } from '../shared/TabScreen';
 import { UnfinishedFormNotice } from '../shared/UnfinishedFormNotice';
 import { ExportSheet } from './ExportSheet';
 import { FilterSheet } from './FilterSheet';
-import { FACETS, useListFilters, type Facet, type ListFilters } from './useListFilters';
+import { type Facet, FACETS, type ListFilters, useListFilters } from './useListFilters';
 
 export function ActionListScreen({ navigation, route }: TabScreenProps<'Actions'>): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { refOf, type ElementRef } from '@xeira/domain';
+import { type ElementRef, refOf } from '@xeira/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { CONCERNS, hasConcern, type Concern, type ElementRef } from '@xeira/domain';
+import { type Concern, CONCERNS, type ElementRef, hasConcern } from '@xeira/domain';
 import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 

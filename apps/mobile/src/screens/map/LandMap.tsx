@@ -1,5 +1,5 @@
 import type { Bounds, ElementRef, Point } from '@xeira/domain';
-import { useMemo, useState, type ReactNode, type Ref } from 'react';
+import { type ReactNode, type Ref, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useHolding } from '../../hooks/HoldingProvider';

@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { SheetTitle } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { usePreferences } from '../../hooks/PreferencesProvider';
-import { LAYERS, type Layer } from '../../map/layers';
+import { type Layer, LAYERS } from '../../map/layers';
 import { PIN_COLOURS, SHAPE_STYLES } from '../../theme/mapColours';
 import { STATUS_SIGNS } from '../../theme/symbols';
 import { RADIUS, SPACE, themedStyles } from '../../theme/theme';

@@ -1,5 +1,5 @@
-import { centreOf, refOf, type Bounds, type ElementRef, type Point } from '@xeira/domain';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { type Bounds, centreOf, type ElementRef, type Point, refOf } from '@xeira/domain';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
@@ -19,6 +19,8 @@ import { HereFace } from './markers';
 import { useActionMarkers } from './useActionMarkers';
 import { useWhereabouts } from './useWhereabouts';
 
+const NOTHING: readonly ElementRef[] = [];
+
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNode {
   const { t } = useTranslation();
   const { land } = useHolding();
@@ -26,8 +28,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNo
   const hasGps = givesFixes(useLocationAccess());
   const [isChoosingLayers, setChoosingLayers] = useState(false);
 
-  const shown = route.params?.show;
-  const chosen = useMemo(() => (shown ? [shown] : []), [shown]);
+  const chosen = route.params?.show ?? NOTHING;
   const viewport = useViewport(chosen);
   const camera = useRef<MapCamera>(null);
   const zoomTo = useCallback((bounds: Bounds) => camera.current?.show(bounds), []);
@@ -46,7 +47,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNo
     const [first, ...others] = elementsAt(land, point)
       .filter(({ kind }) => layers[kind])
       .map(refOf);
-    if (shown) navigation.setParams({ show: undefined });
+    if (chosen.length > 0) navigation.setParams({ show: undefined });
     if (first) navigation.navigate('ElementDetail', { refs: [first, ...others] });
   }
 

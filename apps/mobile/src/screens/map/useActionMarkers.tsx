@@ -1,4 +1,4 @@
-import { widened, type Bounds } from '@xeira/domain';
+import { type Bounds, widened } from '@xeira/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 

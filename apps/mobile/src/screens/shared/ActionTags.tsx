@@ -1,4 +1,4 @@
-import { daysLeftToSubmit, DUE_SOON_DAYS, hasConcern, type Action } from '@xeira/domain';
+import { type Action, daysLeftToSubmit, DUE_SOON_DAYS, hasConcern } from '@xeira/domain';
 import type { ReactNode } from 'react';
 
 import { Row } from '../../components/Layout';

@@ -1,4 +1,4 @@
-import { FIELD, isHarvesting, type ActionContent } from '@xeira/domain';
+import { type ActionContent, FIELD, isHarvesting } from '@xeira/domain';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice';

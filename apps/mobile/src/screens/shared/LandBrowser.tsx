@@ -1,6 +1,6 @@
-import { cropName, foldText, searchWords, type ElementKind, type LandElement } from '@xeira/domain';
+import { cropName, type ElementKind, foldText, type LandElement, searchWords } from '@xeira/domain';
 import { once, uniq } from 'es-toolkit';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardList } from '../../components/CardList';
@@ -25,7 +25,7 @@ export function LandBrowser({ renderElement, renderHeader }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const open = useHolding();
-  const elements = open.land.current;
+  const elements = open.land.present;
   const kinds = useMemo(() => uniq(elements.map((element) => element.kind)), [elements]);
   const [kind, setKind] = useState(kinds[0]);
   const [query, setQuery] = useState('');
@@ -37,7 +37,7 @@ export function LandBrowser({ renderElement, renderHeader }: Props): ReactNode {
         officialReference(element),
         ...open.land.cropsOn([element]).map(cropName),
       ].join(' ');
-    return once(() => open.land.current.map(textOf).map(foldText));
+    return once(() => open.land.present.map(textOf).map(foldText));
   }, [open, wording]);
 
   const words = searchWords(query);

@@ -1,4 +1,4 @@
-import { FIELD, toSquareMetres, type ActionContent } from '@xeira/domain';
+import { type ActionContent, FIELD, toSquareMetres } from '@xeira/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 

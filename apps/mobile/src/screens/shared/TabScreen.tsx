@@ -11,7 +11,7 @@ import { useHolding } from '../../hooks/HoldingProvider';
 import { useHoldings } from '../../hooks/holdings';
 import { useIsSyncing, useSyncOutcome } from '../../hooks/sync';
 import type { SyncOutcome } from '../../sync/run';
-import { SYNC_SIGNS, type Sign } from '../../theme/symbols';
+import { type Sign, SYNC_SIGNS } from '../../theme/symbols';
 import { RADIUS, SPACE, usePalette } from '../../theme/theme';
 import { useHoldingNavigation } from '../routes';
 
