@@ -4,12 +4,13 @@ import execa, { type ExecaChildProcess, type Options } from 'execa';
 export function runExpo(
   root: string,
   args: readonly string[],
-  options: Options = {}
+  options: Pick<Options, 'stdio'> & { env?: Record<string, string> } = {}
 ): ExecaChildProcess {
   return execa(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     ...options,
     cwd: root,
     env: {
+      ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',

@@ -16,6 +16,12 @@ type Citizens = ReadonlyMap<string, Citizen>;
 
 const TEN_MINUTES = 600;
 
+/**
+ * The back end forgets everything when it stops, and a browser does not. So each run's people are
+ * new to the app, which then starts them on an empty database too.
+ */
+const RUN = `${randomUUID()}.`;
+
 /** A standard OpenID provider, whose login page is a list of test citizens. */
 export function identityApp(site: Site, citizens: Citizens): Hono<{ Bindings: HttpBindings }> {
   const provider = createProvider(site, citizens);
@@ -68,11 +74,10 @@ function createProvider(site: Site, citizens: Citizens): Provider {
     ttl: Object.fromEntries(lifetimes.map((name) => [name, TEN_MINUTES])),
     findAccount: (_context, accountId) => ({
       accountId,
-      claims: () => ({
-        sub: accountId,
-        name: citizens.get(accountId)?.name,
-        [DEV_CREDENTIALS.nationalIdClaim]: citizens.get(accountId)?.nationalId,
-      }),
+      claims() {
+        const { name, nationalId } = citizens.get(accountId.replace(RUN, '')) ?? {};
+        return { sub: accountId, name, [DEV_CREDENTIALS.nationalIdClaim]: nationalId };
+      },
     }),
     renderError(context, failure) {
       context.body = failure;
@@ -89,7 +94,9 @@ function grantAll(provider: Provider, accountId: string): Promise<string> {
 function loginPage(citizens: Citizens): Markup {
   const buttons = [...citizens.values()].map(
     ({ id, name, description }) =>
-      html`<button name="accountId" value="${id}">${name} <small>${description}</small></button>`
+      html`<button name="accountId" value="${RUN + id}">
+        ${name} <small>${description}</small>
+      </button>`
   );
   return page(
     'Test identity service',

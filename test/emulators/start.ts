@@ -34,6 +34,7 @@ export async function startEmulators(site: Site): Promise<Stop> {
     {
       cwd: folder,
       env: {
+        ...process.env,
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',

@@ -14,7 +14,7 @@ export type IdentitySettings = Readonly<{
   extensions?: readonly ((configuration: oidc.Configuration) => void)[];
 }>;
 
-export type VerifiedIdentity = Readonly<{
+type VerifiedIdentity = Readonly<{
   issuer: string;
   subject: string;
   nationalId: string;

@@ -8,7 +8,7 @@ import type { Documents } from '../store/documents';
 import type { IdentityService } from './identityService';
 
 /** Set by the server alone, and carried by every Firebase token of the session. */
-export type SessionClaims = Readonly<{ expiresAt: number; citizenId: string }>;
+type SessionClaims = Readonly<{ expiresAt: number; citizenId: string }>;
 
 export type Credentials = Readonly<{ uid: string; token: Readonly<Record<string, unknown>> }>;
 

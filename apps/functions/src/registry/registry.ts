@@ -9,7 +9,7 @@ import type {
 
 export type RegistryOperation = ChangeRequest & Readonly<{ remoteId: string | null }>;
 
-export type RegistryChanges = Readonly<{
+type RegistryChanges = Readonly<{
   copies: readonly RegistryCopy[];
   cursor: string;
   hasMore: boolean;

@@ -21,6 +21,15 @@ export type Database = Readonly<{
   close: () => Promise<void>;
 }>;
 
+/** Large pages and a 32 MB cache keep a search of years of work in memory. Every commit is flushed. */
+const TUNING = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY`;
+
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const committed = createObservable<readonly Topic[]>([]);
   // There is one connection, so whatever ran during a transaction would become part of it.
@@ -42,6 +51,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       }
     });
 
+  await connection.script(TUNING);
   await migrate(connection, write);
   return {
     read: (work) => alone(() => work(connection)),

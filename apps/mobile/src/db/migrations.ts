@@ -20,12 +20,12 @@ export const MIGRATIONS: readonly Migration[] = [
 
       -- The JSON is the record. The other columns are drawn from it, to search and sort by.
       CREATE TABLE actions (
-        local_id    TEXT PRIMARY KEY,
+        serial      INTEGER PRIMARY KEY,
+        local_id    TEXT NOT NULL UNIQUE,
         holding_id  TEXT NOT NULL,
         deleted     INTEGER NOT NULL,
         type_code   TEXT NOT NULL,
         date        TEXT NOT NULL,
-        created_at  TEXT NOT NULL,
         status      TEXT NOT NULL,
         sync_state  TEXT NOT NULL,
         refused     INTEGER NOT NULL,
@@ -37,18 +37,19 @@ export const MIGRATIONS: readonly Migration[] = [
         json        TEXT NOT NULL
       );
       CREATE INDEX actions_by_date
-        ON actions (holding_id, deleted, date, created_at, local_id, status, type_code, search_text);
-      CREATE INDEX actions_by_type ON actions (holding_id, deleted, type_code, date, created_at, local_id);
+        ON actions (holding_id, deleted, date, serial, status, type_code, search_text);
+      CREATE INDEX actions_by_type ON actions (holding_id, deleted, type_code, date);
       CREATE INDEX actions_by_place ON actions (holding_id, deleted, anchor, lat, lng, status, local_id);
       CREATE INDEX actions_by_status ON actions (status, holding_id, deleted);
       CREATE INDEX actions_unsent ON actions (holding_id, sync_state) WHERE sync_state <> 'synced';
       CREATE INDEX actions_refused ON actions (holding_id) WHERE refused;
-      CREATE INDEX actions_by_interval ON actions (holding_id, safe_from) WHERE safe_from IS NOT NULL;
+      CREATE INDEX actions_by_interval
+        ON actions (holding_id, safe_from, date, deleted) WHERE safe_from IS NOT NULL;
 
       CREATE TABLE action_elements (
-        local_id    TEXT NOT NULL,
+        serial      INTEGER NOT NULL,
         element_key TEXT NOT NULL,
-        PRIMARY KEY (local_id, element_key)
+        PRIMARY KEY (serial, element_key)
       ) WITHOUT ROWID;
       CREATE INDEX action_elements_by_key ON action_elements (element_key);
 

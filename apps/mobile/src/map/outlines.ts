@@ -16,7 +16,7 @@ type Piece = Part & Readonly<{ key: string; look: Look }>;
 type Scene = Readonly<{ view: Bounds; layers: ShownLayers; chosen: readonly ElementRef[] }>;
 
 /** With the pins, this keeps the map under 500 overlays. */
-export const MAX_OUTLINES = 390;
+const MAX_OUTLINES = 390;
 
 const FINEST_GRID = 256;
 const GRID_GROWTH = 2 ** 0.25;

@@ -28,7 +28,7 @@ export type Pin = Readonly<{
 
 export type Sites = Readonly<{ points: readonly PointSite[]; anchors: readonly AnchorSite[] }>;
 
-export const MAX_PINS = 100;
+const MAX_PINS = 100;
 
 /** How many pins fit along the view's longer side without touching. */
 const PINS_ALONG = 8;

@@ -2,7 +2,7 @@ import type { Language, UserSession } from '@xeira/domain';
 
 import type { Observable } from '../lib/observable';
 
-export type SignInFailure = 'cancelled' | 'offline' | 'failed';
+type SignInFailure = 'cancelled' | 'offline' | 'failed';
 
 export type AccountState = Readonly<{
   /** Undefined while the stored one is being read. */

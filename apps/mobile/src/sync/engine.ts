@@ -7,7 +7,7 @@ import { watchFeed } from './feed';
 import type { Link } from './link';
 import { runSync, type SyncProgress, type SyncReport } from './run';
 
-export type SyncStatus = Readonly<{ progress: SyncProgress | null; last: SyncReport | null }>;
+type SyncStatus = Readonly<{ progress: SyncProgress | null; last: SyncReport | null }>;
 
 /** Decides when to sync. Runs never overlap, and none of them rejects. */
 export type SyncEngine = Readonly<{

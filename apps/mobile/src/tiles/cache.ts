@@ -13,9 +13,9 @@ export const TILE_BUDGET_BYTES = 200_000_000;
 
 const TILES_AT_ONCE = 4;
 
-export type Obstacle = 'budget' | 'disk' | 'network';
+type Obstacle = 'budget' | 'disk' | 'network';
 
-export type TileStatus = Readonly<{
+type TileStatus = Readonly<{
   bytes: number;
   progress: Readonly<{ done: number; total: number }> | null;
   /** Why the last download is incomplete. */

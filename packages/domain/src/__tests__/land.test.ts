@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { sum } from 'es-toolkit';
 import fc from 'fast-check';
 
@@ -110,12 +112,10 @@ describe('geometry', () => {
 });
 
 test('land too large for one document is packed into several that fit, and comes back whole', () => {
-  const large = { ...land, crops: [{ ...land.crops[0], species: '🍇'.repeat(600_001) }] };
-  const parts = packLand(large).map((part) => ({
-    ...part,
-    json: Buffer.from(part.json).toString(),
-  }));
-  const leftOver = { index: 3, count: 4, json: 'of an older version' };
-  expect(parts.map(({ json }) => Buffer.byteLength(json) < 2 ** 20)).toEqual([true, true, true]);
+  const noise = createHash('shake256', { outputLength: 1_600_000 }).digest('base64');
+  const large = { ...land, crops: [{ ...land.crops[0], species: `Viña 🍇 ${noise}` }] };
+  const parts = packLand(large);
+  const leftOver = { index: 3, count: 4, gzip: 'of an older version' };
+  expect(parts.map(({ gzip }) => Buffer.byteLength(gzip) < 2 ** 20)).toEqual([true, true, true]);
   expect(unpackLand([leftOver, ...parts.reverse()])).toEqual(large);
 });

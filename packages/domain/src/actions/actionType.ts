@@ -1,6 +1,6 @@
 import type { Labelled } from '../text';
 
-export type FieldOption = Labelled & Readonly<{ value: string }>;
+type FieldOption = Labelled & Readonly<{ value: string }>;
 
 export type FieldDef = Labelled &
   Readonly<{

@@ -4,7 +4,7 @@ import type { Action } from './model';
 /** The law gives these types a month to reach the registry. */
 const TYPES_WITH_DEADLINE = ['treatment', 'fertilisation', 'spreading', 'irrigation'];
 
-export const DEADLINE_DAYS = 30;
+const DEADLINE_DAYS = 30;
 
 export const DUE_SOON_DAYS = 7;
 

@@ -23,7 +23,7 @@ export function finaliseProblems(content: ActionContent, context: FinaliseContex
 }
 
 /** `0` and `false` are answers. */
-export function isFilled(value: FieldValue | undefined): value is FieldValue {
+function isFilled(value: FieldValue | undefined): value is FieldValue {
   return typeof value === 'string' ? value.trim() !== '' : value !== undefined;
 }
 

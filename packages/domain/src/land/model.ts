@@ -47,7 +47,7 @@ export type Crop = ElementBase &
     areaHa: number;
   }>;
 
-export type ProductionUnit = ElementBase &
+type ProductionUnit = ElementBase &
   Readonly<{ name: string; cropIds: readonly string[]; geometry: Shape }>;
 
 /** All the elements of one holding. They travel and are replaced together, under one version. */

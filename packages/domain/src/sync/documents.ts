@@ -1,5 +1,4 @@
 import type { ActionContent } from '../actions/model';
-import type { Land } from '../land/model';
 import type { ChangeRequest, RegistryCopy } from './protocol';
 
 export type UserPaths = Readonly<{
@@ -44,8 +43,6 @@ export type ActionDocument = Readonly<{
 
 export type ActionTypesDocument = Readonly<{ version: string; json: string }>;
 
-export type LandPart = Readonly<{ index: number; count: number; json: string }>;
-
 export function packContent(content: ActionContent | null): string | null {
   return content && JSON.stringify(content);
 }
@@ -63,19 +60,4 @@ export function copyIn({ id, data }: Identified<ActionDocument>): RegistryCopy |
     reason,
     content: content === null ? null : (JSON.parse(content) as ActionContent),
   };
-}
-
-/** At four bytes a character, a part still fits Firestore's 1 MiB. No character is cut in two. */
-const LAND_PART = /.{1,250000}/gsu;
-
-export function packLand(land: Land): LandPart[] {
-  const pieces = JSON.stringify(land).match(LAND_PART) ?? [];
-  return pieces.map((json, index) => ({ index, count: pieces.length, json }));
-}
-
-export function unpackLand(parts: readonly LandPart[]): Land | null {
-  const ordered = [...parts].sort((a, b) => a.index - b.index);
-  if (!ordered[0]) return null;
-  const pieces = ordered.slice(0, ordered[0].count).map((part) => part.json);
-  return JSON.parse(pieces.join('')) as Land;
 }

@@ -1,4 +1,5 @@
 export * from './batches';
 export * from './calls';
 export * from './documents';
+export * from './landParts';
 export * from './protocol';

@@ -13,7 +13,7 @@ import { uniq } from 'es-toolkit';
 import type { ActionForm, Entries } from '../../db/types';
 import { type FormFault, readEntry, toEntries } from './entries';
 
-export type FormPath = Problem['path'] | 'notes';
+type FormPath = Problem['path'] | 'notes';
 
 export type FormFaults = Partial<Record<FormPath, FormFault>>;
 

@@ -10,7 +10,7 @@ type Condition = readonly [sql: string, ...parameters: SqlValue[]];
 
 export type Page = Readonly<{ limit: number; offset?: number }>;
 
-const ON_ELEMENTS = `local_id IN (SELECT local_id FROM action_elements WHERE element_key ${IN_LIST})`;
+const ON_ELEMENTS = `serial IN (SELECT serial FROM action_elements WHERE element_key ${IN_LIST})`;
 
 /** Newest first. */
 export function searchActions(
@@ -23,7 +23,7 @@ export function searchActions(
   return selectJson(
     sql,
     `SELECT json FROM actions WHERE ${where}
-     ORDER BY date DESC, created_at DESC, local_id DESC LIMIT ? OFFSET ?`,
+     ORDER BY date DESC, serial DESC LIMIT ? OFFSET ?`,
     [...parameters, limit, offset]
   );
 }

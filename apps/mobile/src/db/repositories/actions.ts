@@ -16,7 +16,7 @@ export function findUnsentActions(sql: Reader): Promise<StoredAction[]> {
   return selectJson(
     sql,
     `SELECT json FROM actions INDEXED BY actions_unsent
-     WHERE sync_state <> 'synced' ORDER BY created_at`
+     WHERE sync_state <> 'synced' ORDER BY serial`
   );
 }
 
@@ -25,14 +25,16 @@ export async function putActions(
   actions: readonly StoredAction[]
 ): Promise<void> {
   if (actions.length === 0) return;
-  await removeActions(
+  await unlinkElements(
     sql,
     actions.map(({ localId }) => localId)
   );
+  // An action keeps its serial, which orders those of one day by when the phone first had them.
   await sql.run(
-    `INSERT INTO actions
-     SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7,
-            value->>8, value->>9, value->>10, value->>11, value->>12, value->>13, value->14
+    `REPLACE INTO actions
+     SELECT (SELECT serial FROM actions WHERE local_id = value->>0),
+            value->>0, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7,
+            value->>8, value->>9, value->>10, value->>11, value->>12, value->13
      FROM json_each(?)`,
     [JSON.stringify(actions.map(toRow))]
   );
@@ -40,19 +42,28 @@ export async function putActions(
     elementRefs.map((ref) => [localId, elementKey(ref)])
   );
   await sql.run(
-    'INSERT OR IGNORE INTO action_elements SELECT value->>0, value->>1 FROM json_each(?)',
+    `INSERT OR IGNORE INTO action_elements
+     SELECT serial, value->>1 FROM json_each(?) CROSS JOIN actions ON local_id = value->>0`,
     [JSON.stringify(links)]
   );
-}
-
-export async function removeActions(sql: Transaction, localIds: readonly string[]): Promise<void> {
-  const ids = [JSON.stringify(localIds)];
-  await sql.run(`DELETE FROM actions WHERE local_id ${IN_LIST}`, ids);
-  await sql.run(`DELETE FROM action_elements WHERE local_id ${IN_LIST}`, ids);
   sql.touch('actions');
 }
 
-/** In the order of the table's columns. */
+export async function removeActions(sql: Transaction, localIds: readonly string[]): Promise<void> {
+  await unlinkElements(sql, localIds);
+  await sql.run(`DELETE FROM actions WHERE local_id ${IN_LIST}`, [JSON.stringify(localIds)]);
+  sql.touch('actions');
+}
+
+function unlinkElements(sql: Transaction, localIds: readonly string[]): Promise<void> {
+  return sql.run(
+    `DELETE FROM action_elements
+     WHERE serial IN (SELECT serial FROM actions WHERE local_id ${IN_LIST})`,
+    [JSON.stringify(localIds)]
+  );
+}
+
+/** In the order of the table's columns, after the serial. */
 function toRow(action: StoredAction): unknown[] {
   const [firstElement] = action.elementRefs;
   const anchor = action.lat === null && firstElement ? elementKey(firstElement) : null;
@@ -62,7 +73,6 @@ function toRow(action: StoredAction): unknown[] {
     action.deleted,
     action.typeCode,
     action.date,
-    action.createdAt,
     action.status,
     action.syncState,
     action.syncError !== null,
