@@ -26,7 +26,7 @@ export function setScene() {
 
     /** Saves and syncs a draft, and returns it as the phone then has it. */
     async synced(content) {
-      const { localId } = await scene.phone.save(content);
+      const { localId } = (await scene.phone.save(content)).action;
       await scene.phone.sync();
       return (await scene.phone.actions({ localIds: [localId] }))[0];
     },

@@ -12,7 +12,7 @@ export async function keepMyValues(
   original: Action
 ): Promise<string> {
   const edit = { ...original, basedOn: contentOf(original), content: contentOf(copy) };
-  const localId = await database.write(async (sql) => {
+  const { localId } = await database.write(async (sql) => {
     await removeActions(sql, [copy.localId]);
     await removeForm(sql, copy.localId);
     return storeEdit(sql, edit, 'draft', system);

@@ -1,4 +1,4 @@
-import type { ActionContent, Problem } from '@xeira/domain';
+import type { Action, ActionContent, Problem } from '@xeira/domain';
 import {
   dayInGalicia,
   finaliseProblems,
@@ -19,8 +19,8 @@ import type { Workspace } from './workspace';
 export type Edit = Pick<ActionForm, 'localId' | 'holdingId' | 'basedOn'> &
   Readonly<{ content: ActionContent }>;
 
-/** The id is a conflict copy's if the action had changed underneath the form. */
-export type Saved = Readonly<{ kind: 'saved'; localId: string }>;
+/** It is a conflict copy if the action had changed underneath the form. */
+export type Saved = Readonly<{ kind: 'saved'; action: Action }>;
 
 export type Blocked = Readonly<{ kind: 'blocked'; problems: readonly Problem[] }>;
 
@@ -45,9 +45,9 @@ export async function finaliseAction(workspace: Workspace, edit: Edit): Promise<
 
 async function save(workspace: Workspace, edit: Edit, target: Target): Promise<Saved> {
   const { database, engine, system } = workspace;
-  const localId = await database.write((sql) => storeEdit(sql, edit, target, system));
+  const action = await database.write((sql) => storeEdit(sql, edit, target, system));
   void engine.syncDue();
-  return { kind: 'saved', localId };
+  return { kind: 'saved', action };
 }
 
 export async function storeEdit(
@@ -55,12 +55,12 @@ export async function storeEdit(
   edit: Edit,
   target: Target,
   system: System
-): Promise<string> {
+): Promise<Action> {
   const [current] = await findActions(sql, [edit.localId]);
   const next = applyEdit(current, edit, target, system);
   if (next !== current) await putActions(sql, [next]);
   await removeForm(sql, edit.localId);
-  return next.localId;
+  return next;
 }
 
 function applyEdit(

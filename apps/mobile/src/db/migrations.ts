@@ -53,6 +53,16 @@ export const MIGRATIONS: readonly Migration[] = [
       ) WITHOUT ROWID;
       CREATE INDEX action_elements_by_key ON action_elements (element_key);
 
+      CREATE TRIGGER action_put AFTER INSERT ON actions BEGIN
+        DELETE FROM action_elements WHERE serial = new.serial;
+        INSERT INTO action_elements
+        SELECT DISTINCT new.serial, (value->>'kind') || ':' || (value->>'id')
+        FROM json_each(new.json, '$.elementRefs');
+      END;
+      CREATE TRIGGER action_removed AFTER DELETE ON actions BEGIN
+        DELETE FROM action_elements WHERE serial = old.serial;
+      END;
+
       -- A removal that is still to be sent has no JSON.
       CREATE TABLE labels (
         holding_id TEXT NOT NULL,

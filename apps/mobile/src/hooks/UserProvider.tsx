@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { UserSession } from '@xeira/domain';
 import { intersection } from 'es-toolkit';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
@@ -16,6 +16,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { topics: readonly Topic[] };
   }
 }
+
+// The library's default is a timer, which costs every screen a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 type Opened = Readonly<{ workspace: Workspace; tiles: TileCache; queries: QueryClient }>;
 
@@ -73,11 +76,9 @@ function queriesOver(database: Database): QueryClient {
     defaultOptions: { queries: { ...local, staleTime: Infinity }, mutations: local },
   });
   database.onCommit((topics) => {
-    const filters = {
-      predicate: ({ meta }: { meta?: { topics: readonly Topic[] } }) =>
-        intersection(meta?.topics ?? [], topics).length > 0,
-    };
-    void client.invalidateQueries(filters);
+    void client.invalidateQueries({
+      predicate: ({ meta }) => intersection(meta?.topics ?? [], topics).length > 0,
+    });
   });
   return client;
 }

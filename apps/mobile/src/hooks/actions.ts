@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import type { Action, Bounds, Day, ElementRef, HarvestInterval } from '@xeira/domain';
 import { elementKey, harvestIntervalOf, onSameGround } from '@xeira/domain';
 import { useMemo } from 'react';
@@ -17,14 +17,26 @@ const PAGE_SIZE = 30;
 /** How far back the form remembers, in actions of one type. */
 const REMEMBERED = 100;
 
+const actionKey = (holdingId: string, localId: string | null): unknown[] => [
+  holdingId,
+  'action',
+  localId,
+];
+
 /** Null if it has been deleted. */
 export function useAction(localId: string | null): Action | null | undefined {
   const { holding } = useHolding();
-  const action = useStored([holding.id, 'action', localId], ['actions'], async (sql) => {
+  const action = useStored(actionKey(holding.id, localId), ['actions'], async (sql) => {
     const [found] = localId ? await findActions(sql, [localId]) : [];
     return found && !found.deleted ? found : null;
   });
   return localId ? action : null;
+}
+
+/** Lets the detail show an action that has just been saved, without reading it back first. */
+export function useActionPrimer(): (action: Action) => void {
+  const queries = useQueryClient();
+  return (action) => queries.setQueryData(actionKey(action.holdingId, action.localId), action);
 }
 
 export function useActionList(filter: ActionFilter): { actions?: Action[]; loadMore: () => void } {
@@ -63,10 +75,14 @@ export function useCountsByType(): Record<string, number> | undefined {
   return useStored([id, 'countsByType'], ['actions'], (sql) => search.countByType(sql, id));
 }
 
+/** As they were when the form opened, so that what it offers never shifts under the thumb. */
 export function useRecentActions(typeCode: string): Action[] | undefined {
   const { id } = useHolding().holding;
-  return useStored([id, 'recent', typeCode], ['actions'], (sql) =>
-    search.searchActions(sql, id, { typeCode }, { limit: REMEMBERED })
+  return useStored(
+    [id, 'recent', typeCode],
+    [],
+    (sql) => search.searchActions(sql, id, { typeCode }, { limit: REMEMBERED }),
+    { gcTime: 0 }
   );
 }
 
@@ -102,7 +118,7 @@ export function usePins(view: Bounds): Pin[] {
     ['actions'],
     (sql) => findPointSites(sql, id, view, siteCellSize(view)),
     {
-      keepPrevious: true,
+      placeholderData: keepPreviousData,
     }
   );
   return useMemo(

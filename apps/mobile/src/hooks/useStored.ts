@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import type { Reader, Topic } from '../db/database';
 import { useUser } from './UserProvider';
@@ -10,9 +10,10 @@ type Shared = Readonly<{
   throwOnError: true;
 }>;
 
-/** A screen that is covered reads nothing until it is shown again. */
+/** A screen that is covered follows no topic until it is shown again. */
 export function useStoredOptions(topics: readonly Topic[]): Shared {
-  return { meta: { topics }, subscribed: useIsFocused(), throwOnError: true };
+  const subscribed = useIsFocused() || topics.length === 0;
+  return { meta: { topics }, subscribed, throwOnError: true };
 }
 
 /** Reads from the database, and again after each commit to one of the topics. */
@@ -20,13 +21,13 @@ export function useStored<Result>(
   queryKey: readonly unknown[],
   topics: readonly Topic[],
   read: (sql: Reader) => Promise<Result>,
-  { keepPrevious = false } = {}
+  options: Pick<UseQueryOptions<Result>, 'placeholderData' | 'gcTime'> = {}
 ): Result | undefined {
   const { database } = useUser().workspace;
   return useQuery({
     ...useStoredOptions(topics),
     queryKey,
     queryFn: () => database.read(read),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...options,
   }).data;
 }

@@ -23,9 +23,9 @@ export function recall(type: ActionType, earlier: readonly ActionContent[]): For
         .map(({ key }) => key)
     );
 
-  const mixes = distinct(
-    earlier.map(({ values }) => valuesWhere(values, (field) => field.followsProduct))
-  );
+  const mixes = distinct(earlier.map(({ values }) => values))
+    .map((values) => valuesWhere(values, (field) => field.followsProduct))
+    .filter((mix) => mixName(mix) !== '');
   return {
     mixes,
     products: distinct(

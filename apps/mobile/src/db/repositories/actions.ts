@@ -25,10 +25,6 @@ export async function putActions(
   actions: readonly StoredAction[]
 ): Promise<void> {
   if (actions.length === 0) return;
-  await unlinkElements(
-    sql,
-    actions.map(({ localId }) => localId)
-  );
   // An action keeps its serial, which orders those of one day by when the phone first had them.
   await sql.run(
     `REPLACE INTO actions
@@ -38,29 +34,12 @@ export async function putActions(
      FROM json_each(?)`,
     [JSON.stringify(actions.map(toRow))]
   );
-  const links = actions.flatMap(({ localId, elementRefs }) =>
-    elementRefs.map((ref) => [localId, elementKey(ref)])
-  );
-  await sql.run(
-    `INSERT OR IGNORE INTO action_elements
-     SELECT serial, value->>1 FROM json_each(?) CROSS JOIN actions ON local_id = value->>0`,
-    [JSON.stringify(links)]
-  );
   sql.touch('actions');
 }
 
 export async function removeActions(sql: Transaction, localIds: readonly string[]): Promise<void> {
-  await unlinkElements(sql, localIds);
   await sql.run(`DELETE FROM actions WHERE local_id ${IN_LIST}`, [JSON.stringify(localIds)]);
   sql.touch('actions');
-}
-
-function unlinkElements(sql: Transaction, localIds: readonly string[]): Promise<void> {
-  return sql.run(
-    `DELETE FROM action_elements
-     WHERE serial IN (SELECT serial FROM actions WHERE local_id ${IN_LIST})`,
-    [JSON.stringify(localIds)]
-  );
 }
 
 /** In the order of the table's columns, after the serial. */

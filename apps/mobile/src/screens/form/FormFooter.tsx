@@ -6,6 +6,7 @@ import { finaliseAction, saveDraft } from '../../application/saveAction';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { ScreenFooter } from '../../components/Screen';
+import { useActionPrimer } from '../../hooks/actions';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
 import { Recap } from '../shared/Recap';
@@ -16,6 +17,7 @@ export function FormFooter({ onRefused }: Readonly<{ onRefused: () => void }>): 
   const { t } = useTranslation();
   const { workspace } = useUser();
   const { form, showProblems, finish } = useForm();
+  const prime = useActionPrimer();
   const { content, faults } = useFilledForm();
 
   const save = useCommand(async (as: 'draft' | 'final') => {
@@ -23,7 +25,10 @@ export function FormFooter({ onRefused }: Readonly<{ onRefused: () => void }>): 
     const store = as === 'final' ? finaliseAction : saveDraft;
     const isReadable = Object.keys(faults).length === 0;
     const result = isReadable ? await store(workspace, { ...form, content }) : null;
-    if (result?.kind === 'saved') return finish(result.localId);
+    if (result?.kind === 'saved') {
+      prime(result.action);
+      return finish(result.action.localId);
+    }
     if (as === 'final') showProblems();
     onRefused();
   });

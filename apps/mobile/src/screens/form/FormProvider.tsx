@@ -1,6 +1,6 @@
 import { refOf } from '@xeira/domain';
 import { isEqual } from 'es-toolkit';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OpenedForm } from '../../application/form/openForm';
@@ -18,7 +18,7 @@ import { useHoldingNavigation } from '../routes';
 type FormState = Readonly<{
   form: ActionForm;
   /** For what the user does. It is stored at once, so that a killed app loses nothing. */
-  change: (changes: Partial<ActionForm>) => void;
+  change: (changes: Partial<ActionForm> | ((form: ActionForm) => ActionForm)) => void;
   /** Choosing a type is nothing worth keeping yet. */
   chooseType: (typeCode: string | null) => void;
   isKept: boolean;
@@ -77,15 +77,17 @@ export function FormProvider({ opened, showProblems, children }: Props): ReactNo
     }));
   });
 
+  const change = useCallback<FormState['change']>((changes) => {
+    setForm(typeof changes === 'function' ? changes : (current) => ({ ...current, ...changes }));
+    setKept(true);
+  }, []);
+
   const state: FormState = {
     form,
     isKept,
     showsProblems,
     seeking: isSeeking ? { poorFix } : null,
-    change(changes) {
-      setForm((current) => ({ ...current, ...changes }));
-      setKept(true);
-    },
+    change,
     chooseType: (typeCode) => setForm((current) => ({ ...current, typeCode })),
     showProblems: () => setShowsProblems(true),
     finish(savedId) {

@@ -1,5 +1,5 @@
 import { FIELD, type FieldDef, formatNumber, isDay, keyOnLine, labelIn } from '@xeira/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useCallback } from 'react';
 import type { KeyboardTypeOptions } from 'react-native';
 
 import { withEntry } from '../../application/form/changeForm';
@@ -27,11 +27,14 @@ export function ValueField({
   line = 1,
 }: Readonly<{ field: FieldDef; line?: number }>): ReactNode {
   const wording = useWording();
-  const { form, change } = useForm();
+  const { change } = useForm();
   const { type, entries, content, flagged } = useFilledForm();
   const key = keyOnLine(field.key, line);
   const fault = flagged[`values.${key}`];
-  const enter = (entry: Entry): void => change(withEntry(form, type, key, entry));
+  const enter = useCallback(
+    (entry: Entry) => change((form) => withEntry(form, type, key, entry)),
+    [change, key, type]
+  );
 
   return (
     <Flaggable isFlagged={fault !== undefined}>
@@ -63,7 +66,8 @@ export function ValueField({
 type InputProps = FieldProps &
   Readonly<{ field: FieldDef; entry?: Entry; onChange: (entry: Entry) => void }>;
 
-function Input({ field, entry, onChange, ...frame }: InputProps): ReactNode {
+/** Memoised, since every key that is typed anywhere in the form renders each field's wrapper. */
+const Input = memo(function Input({ field, entry, onChange, ...frame }: InputProps): ReactNode {
   const { language } = useWording();
   const text = typeof entry === 'string' ? entry : '';
   switch (field.kind) {
@@ -100,7 +104,7 @@ function Input({ field, entry, onChange, ...frame }: InputProps): ReactNode {
         />
       );
   }
-}
+});
 
 function keyboardFor({ key, kind, min, exclusiveMin, whole }: FieldDef): KeyboardTypeOptions {
   // The number pads have neither a minus sign nor a colon.
