@@ -1,6 +1,7 @@
 import { type Firebase, openFirebase } from '@xeira/mobile/src/platform/firebase/openFirebase';
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { portOf, PROJECT_ID, type Site, urlOf } from '../../dev/addresses';
@@ -14,6 +15,7 @@ export function openEmulatedFirebase(
   const firebase = openFirebase({ projectId: PROJECT_ID, apiKey: 'demo' }, persistence, name);
   connectAuthEmulator(firebase.auth, urlOf(site, 'auth'), { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, site.host, portOf(site, 'firestore'));
+  lite.connectFirestoreEmulator(firebase.writer, site.host, portOf(site, 'firestore'));
   connectFunctionsEmulator(firebase.functions, site.host, portOf(site, 'functions'));
   return firebase;
 }

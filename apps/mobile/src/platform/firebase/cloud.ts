@@ -11,10 +11,10 @@ import {
   onSnapshot,
   query,
   where,
-  writeBatch,
 } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
-import { type Cloud, CloudError, type CloudQuery } from '../../services/cloud';
+import { type Cloud, CloudError, type CloudQuery, type CloudWrite } from '../../services/cloud';
 import { callFunction, toCloudError } from './calls';
 import type { Firebase } from './openFirebase';
 
@@ -24,7 +24,7 @@ const DEADLINE_MS = 20_000;
 /** A query may bring megabytes of land over one bar of signal. */
 const QUERY_DEADLINE_MS = 90_000;
 
-export function createCloud({ auth, firestore, functions }: Firebase, uid: string): Cloud {
+export function createCloud({ auth, firestore, writer, functions }: Firebase, uid: string): Cloud {
   /** One user's work is never sent under another's token. */
   async function requireUser(): Promise<void> {
     await auth.authStateReady();
@@ -65,15 +65,7 @@ export function createCloud({ auth, firestore, functions }: Firebase, uid: strin
 
     watch: (wanted, onChanged) => watchServer(toQuery(firestore, wanted), onChanged),
 
-    write: (writes) =>
-      asUser(() => {
-        const batch = writeBatch(firestore);
-        for (const { path, fields } of writes) {
-          if (fields) batch.set(doc(firestore, path), fields, { mergeFields: Object.keys(fields) });
-          else batch.delete(doc(firestore, path));
-        }
-        return withTimeout(() => batch.commit(), DEADLINE_MS);
-      }),
+    write: (writes) => asUser(() => withTimeout(() => commit(writer, writes), DEADLINE_MS)),
 
     reconnect: () =>
       asUser(async () => {
@@ -81,6 +73,15 @@ export function createCloud({ auth, firestore, functions }: Firebase, uid: strin
         await enableNetwork(firestore);
       }),
   };
+}
+
+function commit(writer: lite.Firestore, writes: readonly CloudWrite[]): Promise<void> {
+  const batch = lite.writeBatch(writer);
+  for (const { path, fields } of writes) {
+    if (fields) batch.set(lite.doc(writer, path), fields, { mergeFields: Object.keys(fields) });
+    else batch.delete(lite.doc(writer, path));
+  }
+  return batch.commit();
 }
 
 function toQuery(firestore: Firestore, wanted: CloudQuery): Query {
