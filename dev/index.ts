@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { LOOPBACK } from './addresses';
 import { BrowserDateInput } from './browser/BrowserDateInput';
@@ -32,6 +33,8 @@ function start(): void {
     },
   };
   nameControls();
+  // As on a phone, so that a tab which is not shown cannot take the keyboard's focus.
+  enableScreens();
   registerRootComponent(() => createElement(App, { services }));
 }
 

@@ -161,7 +161,7 @@ test('unfinished form: typing survives a kill and leaving, until it is discarded
   arrive,
 }) => {
   await arrive();
-  const offer = app.page.getByRole('button', { name: 'Continuar o formulario sen gardar' });
+  const offer = app.page.getByRole('button', { name: 'Formulario sen gardar' });
   await app.startAction('Poda');
   await app.field('Observacións').pressSequentially('A medio escribir', { delay: 60 });
   // Nobody can kill an app within the few milliseconds that the last key takes to reach the disk.

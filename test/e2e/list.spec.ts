@@ -69,7 +69,7 @@ test('deadline: an unsubmitted treatment counts its 30 days down, then is overdu
     /Quedan 28 días/,
     /Quedan 3 días/,
     /Fóra de prazo/,
-    /validación.$/u,
+    /validación$/,
   ]);
 
   await app.checkbox('2 urxentes').click();

@@ -45,8 +45,7 @@ test.describe('without the location permission', () => {
     const farmer = await arrive();
     await expect(app.button('Centrar na miña posición')).toBeDisabled();
     await app.tap('Nova actuación');
-    await expect(app.text('Xeira non ten permiso para usar a localización')).toBeVisible();
-    await expect(app.button('Abrir a configuración')).toBeVisible();
+    await expect(app.button('Sen permiso para o GPS Abrir a configuración')).toBeVisible();
 
     await app.tap('Poda');
     await app.page.getByRole('button', { name: 'Poñer o marcador a man' }).click();

@@ -40,7 +40,7 @@ async function openHolding(overrides) {
 
 test('with location off and no tile address, a pruning still reaches the registry', async () => {
   const { server } = await openHolding();
-  await screen.findByText(/A localización do teléfono está apagada/);
+  await screen.findByText('Localización apagada');
   for (const name of ['Nova actuación', 'Poda', 'Finalizar']) await tap(name);
   await screen.findByText('Sincronizada');
   expect(server.records()).toMatchObject([{ status: 'pending_validation' }]);

@@ -11,6 +11,7 @@ export const es: typeof gl = {
     clearSearch: 'Borrar la búsqueda',
     close: 'Cerrar',
     delete: 'Eliminar',
+    dismiss: 'Ocultar el aviso',
     done: 'Hecho',
     failed:
       'No se ha podido completar. Compruebe que queda espacio en el teléfono e inténtelo de nuevo',
@@ -39,7 +40,7 @@ export const es: typeof gl = {
       map: 'Vea las parcelas y lo hecho en ellas en el mapa',
       registry: 'Llega al registro en cuanto vuelve la conexión',
     },
-    asCitizen: 'Iniciar sesión como ciudadano/a',
+    asCitizen: 'Entrar como ciudadano/a',
     note: 'Se abrirá el servicio de identidad digital',
     failure: {
       cancelled: 'Se ha cancelado el inicio de sesión',
@@ -68,7 +69,7 @@ export const es: typeof gl = {
     withdrawn: 'Acceso retirado',
     unsent: '{{count}} sin enviar',
     downloadedAt: 'Última descarga: {{when}}',
-    notDownloaded: 'Sin descargar. Pulse para poder registrar actuaciones en ella',
+    notDownloaded: 'Hay que descargarla para registrar actuaciones',
     downloadAll: 'Descargar todas',
     downloading_one: 'Descargando la explotación…',
     downloading_other: 'Descargadas {{done}} de {{count}}',
@@ -92,10 +93,9 @@ export const es: typeof gl = {
     storing: 'Guardando el mapa: {{percent}} %',
   },
   location: {
-    denied: 'Xeira no tiene permiso para usar la ubicación. Puede poner el marcador a mano.',
-    approximate:
-      'Xeira solo recibe la ubicación aproximada. Active la precisa para situar las actuaciones.',
-    off: 'La ubicación del teléfono está apagada. Puede poner el marcador a mano.',
+    denied: 'Sin permiso para el GPS',
+    approximate: 'Ubicación solo aproximada',
+    off: 'Ubicación apagada',
     openSettings: 'Abrir los ajustes',
   },
   point: {
@@ -280,8 +280,8 @@ export const es: typeof gl = {
     saveDraft: 'Guardar borrador',
     finalise: 'Finalizar',
     kept: 'Lo que ha escrito queda en el teléfono para continuar después',
-    unfinished_one: 'Continuar el formulario sin guardar',
-    unfinished_other: 'Continuar {{count}} formularios sin guardar',
+    unfinished_one: 'Formulario sin guardar',
+    unfinished_other: '{{count}} formularios sin guardar',
     discard: 'Descartar los cambios',
     discardQuestion: '¿Descartar lo que ha escrito?',
     discardExplanation: 'Se perderá todo lo que no ha guardado en este formulario.',

@@ -7,7 +7,13 @@ import { atlasOf, type ShapedElement, shapesOf } from './atlas';
 import { cellSize } from './framing';
 import type { Look, ShownLayers } from './layers';
 
-export type Outline = Readonly<{ key: string; look: Look; rings: Rings }>;
+export type Outline = Readonly<{
+  key: string;
+  look: Look;
+  rings: Rings;
+  /** It stands for several parcels, and its edge is no real boundary. */
+  isPatch: boolean;
+}>;
 
 type Part = Readonly<{ rings: Rings; bounds: Bounds; corners: readonly LngLat[] }>;
 
@@ -111,7 +117,6 @@ function toOutline(group: readonly Piece[]): Outline[] {
   if (!first) return [];
   const key = group.map((piece) => piece.key).join('+');
   const hull = second && polygonHull(group.flatMap(({ part }) => part.corners));
-  return [
-    { key, look: first.look, rings: hull ? [[...hull, ...hull.slice(0, 1)]] : first.part.rings },
-  ];
+  const rings = hull ? [[...hull, ...hull.slice(0, 1)]] : first.part.rings;
+  return [{ key, look: first.look, rings, isPatch: second !== undefined }];
 }

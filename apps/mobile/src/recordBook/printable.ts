@@ -1,4 +1,11 @@
-import { type Action, type ActionType, type FieldDef, keyOnLine, linesInUse } from '@xeira/domain';
+import {
+  type Action,
+  type ActionType,
+  FIELD,
+  type FieldDef,
+  keyOnLine,
+  linesInUse,
+} from '@xeira/domain';
 import { groupBy, omit } from 'es-toolkit';
 
 import { typeOf } from '../application/loadReference';
@@ -12,20 +19,21 @@ import { type Markup, markup } from './markup';
 /** A phone's print engine runs out of memory on a much longer book. */
 export const MAX_PRINTED_ACTIONS = 3000;
 
-/** A type with more fields than this gathers the lesser ones in one cell. */
+/** A table with more fields than this gathers the lesser ones in one cell. */
 const MAX_OWN_COLUMNS = 5;
 
 const STYLE = markup`
   @page { size: A4 landscape; margin: 12mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
-  body { font: 8.5pt/1.35 Helvetica, Arial, sans-serif; color: #1a211b; margin: 0; }
+  body { font: 8.5pt/1.35 Helvetica, Arial, sans-serif; color: #1a211b; margin: 0 1pt; }
   header { border-bottom: 2pt solid #1d6b3c; padding-bottom: 6pt; }
   h1 { font-size: 18pt; margin: 0 0 4pt; color: #1d6b3c; }
-  h2 { font-size: 12pt; margin: 14pt 0 4pt; break-after: avoid; }
+  h2 { font-size: 12pt; margin: 0; }
   p { margin: 2pt 0; font-size: 10pt; }
   table { width: 100%; border-collapse: collapse; }
   tbody { break-inside: avoid; }
   th, td { border: 0.5pt solid #80867a; padding: 3pt 4pt; text-align: left; vertical-align: top; }
   th { background: #dbebd8; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
+  .title { border: none; padding: 14pt 0 4pt; }
   .whole { white-space: nowrap; }
   .text { white-space: pre-wrap; overflow-wrap: anywhere; min-width: 20mm; }
   .provisional { font-weight: bold; text-transform: uppercase; color: #a8231b; }`;
@@ -58,9 +66,12 @@ export function toPrintable(book: Book): string {
 
 function tableOf(book: Book, type: ActionType | undefined, actions: readonly Action[]): Markup {
   const { t } = book.wording;
-  const all = type?.fields ?? [];
-  const columns =
-    all.length > MAX_OWN_COLUMNS ? all.filter((field) => field.required || field.repeats) : all;
+  const used = (type?.fields ?? []).filter(
+    ({ key, repeats }) => repeats === true || actions.some(({ values }) => key in values)
+  );
+  const isMain = ({ key, required, repeats = false }: FieldDef): boolean =>
+    required || repeats || key === FIELD.product;
+  const columns = used.length > MAX_OWN_COLUMNS ? used.filter(isMain) : used;
   const headings = [
     t('book.column.date'),
     t('book.column.references'),
@@ -69,9 +80,12 @@ function tableOf(book: Book, type: ActionType | undefined, actions: readonly Act
     t('book.column.details'),
     t('book.column.standing'),
   ];
-  return markup`<h2>${typeName(book.wording, type)}</h2>
-    <table>
-      <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
+  // The title is in the table's head, so that it repeats on every page.
+  return markup`<table>
+      <thead>
+        <tr><td class="title" colspan="${headings.length}"><h2>${typeName(book.wording, type)}</h2></td></tr>
+        <tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr>
+      </thead>
       ${actions.map((action) => entryOf(book, type, columns, action))}
     </table>`;
 }

@@ -20,7 +20,7 @@ type TileStatus = Readonly<{
   progress: Readonly<{ done: number; total: number }> | null;
   /** Why the last download is incomplete. */
   obstacle: Obstacle | null;
-  /** Rises whenever a download ends or tiles are cleared. */
+  /** Rises whenever a zoom level is complete, a download ends or tiles are cleared. */
   revision: number;
 }>;
 
@@ -41,6 +41,8 @@ type Job = {
   readonly total: number;
   hasGaps: boolean;
 };
+
+const nextZoom = (job: Job): number | undefined => job.missing[0]?.[2];
 
 type Parts = Pick<Services, 'tileFiles' | 'tileUrl' | 'keyValues' | 'system'>;
 
@@ -66,8 +68,8 @@ export function createTileCache(
     status.set({ ...status.get(), ...change, bytes: shelf.bytes() });
   }
 
-  function reportEnd(shelf: Shelf, obstacle: Obstacle | null): void {
-    report(shelf, { progress: null, obstacle, revision: status.get().revision + 1 });
+  function reportFiles(shelf: Shelf, change?: Partial<TileStatus>): void {
+    report(shelf, { ...change, revision: status.get().revision + 1 });
   }
 
   async function downloadAll(shelf: Shelf, url: string): Promise<void> {
@@ -78,10 +80,16 @@ export function createTileCache(
         obstacle: null,
         progress: { done: job.total - job.missing.length, total: job.total },
       });
+      const zoom = nextZoom(job);
       const obstacle = await downloadSome(shelf, url, job);
       if (obstacle || job.missing.length === 0) {
         jobs.delete(job.folder);
-        reportEnd(shelf, obstacle ?? (job.hasGaps ? 'network' : null));
+        reportFiles(shelf, {
+          progress: null,
+          obstacle: obstacle ?? (job.hasGaps ? 'network' : null),
+        });
+      } else if (nextZoom(job) !== zoom) {
+        reportFiles(shelf);
       }
     }
   }
@@ -132,7 +140,7 @@ export function createTileCache(
       await onDisk(() =>
         shelf.remove((folder) => whose === 'everyone' || folder.startsWith(folderOf('')))
       );
-      reportEnd(shelf, null);
+      reportFiles(shelf, { progress: null, obstacle: null });
     },
   };
 }

@@ -24,7 +24,9 @@ export function HoldingCard({
         <IconDisc icon="barn" />
         <Column grow>
           <Text variant="heading">{name}</Text>
-          <Text ink="muted">{joinParts(municipality, registryCode)}</Text>
+          <Text variant="small" ink="muted">
+            {joinParts(municipality, registryCode)}
+          </Text>
         </Column>
         <Icon name={lastDownloadedAt ? 'chevron-right' : 'download'} ink="muted" size={28} />
       </Row>

@@ -11,7 +11,7 @@ import type { ShownLayers } from '../../map/layers';
 import { outlinesIn } from '../../map/outlines';
 import type { MapCamera, MapMarker } from '../../services/mapView';
 import { useServices } from '../../services/services';
-import { SHAPE_STYLES } from '../../theme/mapColours';
+import { PATCH_STYLES, SHAPE_STYLES } from '../../theme/mapColours';
 import { themedStyles } from '../../theme/theme';
 import { MAX_TILE_ZOOM } from '../../tiles/plan';
 
@@ -51,8 +51,8 @@ export function LandMap({ viewport, layers, chosen, children, ...view }: Props):
   const polygons = useMemo(
     () =>
       outlinesIn(land, { view: grown(shown, OVERDRAW), layers, chosen }).map(
-        ({ key, look, rings }) => ({
-          ...SHAPE_STYLES[look],
+        ({ key, look, rings, isPatch }) => ({
+          ...(isPatch ? PATCH_STYLES : SHAPE_STYLES)[look],
           key: `${land.version}/${key}`,
           rings,
         })

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { UnfinishedFormNotice } from '../shared/UnfinishedFormNotice';
 
 /** The notices over the map, and the mark of its centre, which "+" goes by when there is no fix. */
 export function MapOverlay(): ReactNode {
+  const [isDismissed, setDismissed] = useState(false);
   return (
     <>
       <View style={styles.centre}>
@@ -24,7 +25,7 @@ export function MapOverlay(): ReactNode {
       </View>
       <Column gap="s" style={styles.notices}>
         <UnfinishedFormNotice />
-        <LocationNotice />
+        {!isDismissed && <LocationNotice onDismiss={() => setDismissed(true)} />}
         <TileProgress />
       </Column>
     </>

@@ -51,7 +51,7 @@ function ListedAction({ action }: Readonly<{ action: Action }>): ReactNode {
       onPress={() => navigation.push('ActionDetail', { localId: action.localId })}
     >
       {gist !== '' && (
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small" ink="muted" numberOfLines={1}>
           {gist}
         </Text>
       )}

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { typeName } from '../../i18n/actions';
 import { formatDay } from '../../i18n/dates';
-import { joinParts, useWording } from '../../i18n/wording';
+import { useWording } from '../../i18n/wording';
 import { SYNC_SIGNS, typeIcon } from '../../theme/symbols';
 import { ActionTags } from './ActionTags';
 
@@ -32,16 +32,21 @@ export function ActionRow({ action, place, children, onPress }: Props): ReactNod
       <Row gap="m" style={styles.row}>
         <IconDisc icon={typeIcon(action.typeCode)} />
         <Column grow gap="xs">
-          <Text variant="strong">{typeName(wording, type)}</Text>
-          <Text ink="muted" numberOfLines={2}>
-            {joinParts(formatDay(wording.language, action.date), place)}
-          </Text>
+          <Row style={styles.row}>
+            <Column grow>
+              <Text variant="tag" ink="muted">
+                {formatDay(wording.language, action.date)}
+              </Text>
+              <Text variant="strong">{typeName(wording, type)}</Text>
+            </Column>
+            <View role="img" aria-label={wording.t(`syncState.${action.syncState}`)}>
+              <Icon name={sync.icon} ink={sync.tone} />
+            </View>
+          </Row>
+          <Text numberOfLines={2}>{place}</Text>
           {children}
           <ActionTags action={action} />
         </Column>
-        <View role="img" aria-label={wording.t(`syncState.${action.syncState}`)}>
-          <Icon name={sync.icon} ink={sync.tone} />
-        </View>
       </Row>
     </Card>
   );

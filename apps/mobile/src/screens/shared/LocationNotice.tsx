@@ -1,25 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { useLocationAccess } from '../../hooks/location';
 import { useCommand } from '../../hooks/useCommand';
 import { useServices } from '../../services/services';
 
 /** Says why there is no exact GPS, and leads to the system's settings. */
-export function LocationNotice(): ReactNode {
+export function LocationNotice({ onDismiss }: Readonly<{ onDismiss?: () => void }>): ReactNode {
   const { t } = useTranslation();
   const openSettings = useCommand(useServices().location.openSettings);
   const access = useLocationAccess();
   if (access === undefined || access === 'granted') return null;
   return (
-    <Notice tone="warning" icon="map-marker-off-outline" text={t(`location.${access}`)}>
-      <Button
-        kind="secondary"
-        label={t('location.openSettings')}
-        onPress={() => openSettings.run(access)}
-      />
-    </Notice>
+    <Banner
+      tone="warning"
+      icon="map-marker-off-outline"
+      title={t(`location.${access}`)}
+      detail={t('location.openSettings')}
+      onPress={() => openSettings.run(access)}
+      onDismiss={onDismiss}
+    />
   );
 }

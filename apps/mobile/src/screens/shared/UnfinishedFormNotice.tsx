@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { typeOf } from '../../application/loadReference';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { Banner } from '../../components/Banner';
 import { useUnfinishedForms } from '../../hooks/forms';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { typeName } from '../../i18n/actions';
 import { formatDay } from '../../i18n/dates';
 import { joinParts, useWording } from '../../i18n/wording';
-import { SPACE, themedStyles } from '../../theme/theme';
 import { useHoldingNavigation } from '../routes';
 
 /** Offers back the form that was left, or cut off, last. */
 export function UnfinishedFormNotice(): ReactNode {
-  const styles = useStyles();
   const wording = useWording();
   const navigation = useHoldingNavigation();
   const open = useHolding();
@@ -23,19 +20,14 @@ export function UnfinishedFormNotice(): ReactNode {
 
   const type = typeOf(open, form.typeCode);
   return (
-    <Card style={styles.card}>
-      <ListRow
-        icon="file-edit-outline"
-        title={wording.t('form.unfinished', { count: forms.length })}
-        detail={joinParts(type && typeName(wording, type), formatDay(wording.language, form.date))}
-        onPress={() =>
-          navigation.navigate('ActionForm', { start: { from: 'edit', localId: form.localId } })
-        }
-      />
-    </Card>
+    <Banner
+      tone="accent"
+      icon="file-edit-outline"
+      title={wording.t('form.unfinished', { count: forms.length })}
+      detail={joinParts(type && typeName(wording, type), formatDay(wording.language, form.date))}
+      onPress={() =>
+        navigation.navigate('ActionForm', { start: { from: 'edit', localId: form.localId } })
+      }
+    />
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  card: { paddingVertical: SPACE.s, backgroundColor: palette.accentTint },
-}));

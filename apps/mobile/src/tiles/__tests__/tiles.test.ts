@@ -43,7 +43,9 @@ describe('the cache', () => {
   async function download(cache, holdingId) {
     const { revision } = cache.status.get();
     const ended = new Promise((resolve) =>
-      cache.status.subscribe((status) => status.revision > revision && resolve(status))
+      cache.status.subscribe(
+        (status) => status.revision > revision && !status.progress && resolve(status)
+      )
     );
     await cache.fill(holdingId, land);
     return ended;
