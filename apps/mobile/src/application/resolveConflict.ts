@@ -1,7 +1,6 @@
 import { type Action, contentOf } from '@xeira/domain';
 
 import { removeActions } from '../db/repositories/actions';
-import { removeForm } from '../db/repositories/forms';
 import { storeEdit } from './saveAction';
 import type { Workspace } from './workspace';
 
@@ -14,7 +13,6 @@ export async function keepMyValues(
   const edit = { ...original, basedOn: contentOf(original), content: contentOf(copy) };
   const { localId } = await database.write(async (sql) => {
     await removeActions(sql, [copy.localId]);
-    await removeForm(sql, copy.localId);
     return storeEdit(sql, edit, 'draft', system);
   });
   void engine.syncDue();

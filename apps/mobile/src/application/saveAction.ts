@@ -45,7 +45,10 @@ export async function finaliseAction(workspace: Workspace, edit: Edit): Promise<
 
 async function save(workspace: Workspace, edit: Edit, target: Target): Promise<Saved> {
   const { database, engine, system } = workspace;
-  const action = await database.write((sql) => storeEdit(sql, edit, target, system));
+  const action = await database.write(async (sql) => {
+    await removeForm(sql, edit.localId);
+    return storeEdit(sql, edit, target, system);
+  });
   void engine.syncDue();
   return { kind: 'saved', action };
 }
@@ -59,7 +62,6 @@ export async function storeEdit(
   const [current] = await findActions(sql, [edit.localId]);
   const next = applyEdit(current, edit, target, system);
   if (next !== current) await putActions(sql, [next]);
-  await removeForm(sql, edit.localId);
   return next;
 }
 

@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from './Layout';
+import { SPACE } from '../theme/theme';
 import { Text } from './Text';
 
 /** A label and its value, side by side where they fit. */
 export function Fact({ label, value }: Readonly<{ label: string; value: string }>): ReactNode {
   return (
-    <Row wrap gap="l" style={styles.fact}>
+    <View style={styles.fact}>
       <Text ink="muted">{label}</Text>
       <Text variant="strong" selectable>
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ fact: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.l,
+  },
+});

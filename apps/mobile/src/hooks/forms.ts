@@ -13,6 +13,11 @@ export function useUnfinishedForms(): ActionForm[] | undefined {
   );
 }
 
+/** Whether an edit of this action was begun and has been neither saved nor discarded. */
+export function useIsBeingEdited(localId: string): boolean {
+  return useUnfinishedForms()?.some((form) => form.localId === localId) ?? false;
+}
+
 type FormKeeper = Readonly<{
   keep: (form: ActionForm) => Promise<void>;
   discard: (localId: string) => Promise<void>;

@@ -239,6 +239,7 @@ export const es: typeof gl = {
     restored: 'Usted la eliminó, pero el registro la había cambiado antes, así que se conserva.',
     gone: 'Esta actuación se ha eliminado',
     edit: 'Editar',
+    resume: 'Seguir editando',
     duplicate: 'Duplicar',
     finaliseQuestion: '¿Finalizar la actuación?',
     finaliseExplanation:

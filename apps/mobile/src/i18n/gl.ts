@@ -236,6 +236,7 @@ export const gl = {
     restored: 'Vostede eliminouna, pero o rexistro cambiáraa antes, así que se conserva.',
     gone: 'Esta actuación foi eliminada',
     edit: 'Editar',
+    resume: 'Seguir editando',
     duplicate: 'Duplicar',
     finaliseQuestion: 'Finalizar a actuación?',
     finaliseExplanation:

@@ -62,8 +62,10 @@ function store(
   span: FeedSpan,
   documents: readonly FeedDocument[]
 ): Promise<void> {
-  const copies = compact(documents.map(copyIn));
   return database.write(async (sql) => {
+    // A slow page that another read has overtaken could bring back an action deleted since.
+    const reached = await readFeedSequence(sql, span.holdingId);
+    const copies = compact(documents.filter((each) => sequenceOf(each) > reached).map(copyIn));
     const known = await findActions(
       sql,
       copies.map(({ localId }) => localId)

@@ -13,6 +13,7 @@ import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/actions';
+import { useIsBeingEdited } from '../../hooks/forms';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
@@ -29,6 +30,7 @@ export function ConflictCard({ copy }: Readonly<{ copy: Action }>): ReactNode {
   const { workspace } = useUser();
   const navigation = useHoldingNavigation();
   const original = useAction(copy.conflictOf);
+  const isBeingEdited = useIsBeingEdited(copy.localId);
 
   const keepMine = useCommand(async (theirs: Action) => {
     navigation.replace('ActionDetail', { localId: await keepMyValues(workspace, copy, theirs) });
@@ -48,7 +50,7 @@ export function ConflictCard({ copy }: Readonly<{ copy: Action }>): ReactNode {
         text={t(isEditable(original) ? 'conflict.explanation' : 'conflict.originalLocked')}
       />
       <Differences mine={copy} theirs={original} />
-      {isEditable(original) && (
+      {isEditable(original) && !isBeingEdited && (
         <Button label={t('conflict.keepMine')} onPress={() => keepMine.run(original)} />
       )}
       <ConfirmedButton

@@ -11,6 +11,7 @@ import { ConfirmedButton } from '../../components/ConfirmedButton';
 import { Row } from '../../components/Layout';
 import { ScreenFooter } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
+import { useIsBeingEdited } from '../../hooks/forms';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
@@ -24,6 +25,7 @@ export function DetailFooter({ action }: Props): ReactNode {
   const navigation = useHoldingNavigation();
   const { workspace } = useUser();
   const hasType = typeOf(useHolding(), action.typeCode) !== undefined;
+  const isBeingEdited = useIsBeingEdited(action.localId);
   const start = { from: 'edit', localId: action.localId } as const;
 
   const finalise = useCommand(async () => {
@@ -40,8 +42,8 @@ export function DetailFooter({ action }: Props): ReactNode {
     );
   }
 
-  // One tap on a conflict copy would put the same work into the registry twice.
-  const canFinalise = hasType && action.conflictOf === null;
+  // One tap would leave an unsaved edit behind, or put a conflict's work into the registry twice.
+  const canFinalise = hasType && !isBeingEdited && action.conflictOf === null;
   return (
     <ScreenFooter>
       <Row wrap>
@@ -49,7 +51,7 @@ export function DetailFooter({ action }: Props): ReactNode {
           grow
           kind="secondary"
           icon="pencil-outline"
-          label={t('detail.edit')}
+          label={t(isBeingEdited ? 'detail.resume' : 'detail.edit')}
           onPress={() => navigation.navigate('ActionForm', { start })}
         />
         {canFinalise && (

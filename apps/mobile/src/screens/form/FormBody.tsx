@@ -9,8 +9,6 @@ import { DateField } from '../../components/DateField';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { useAction } from '../../hooks/actions';
-import { useFormKeeper } from '../../hooks/forms';
-import { useCommand } from '../../hooks/useCommand';
 import { useToday } from '../../hooks/useToday';
 import { describeStrayValues } from '../../i18n/actions';
 import { describeFault, describeRefusal } from '../../i18n/faults';
@@ -157,12 +155,7 @@ function Notes(): ReactNode {
 
 function DiscardButton(): ReactNode {
   const { t } = useWording();
-  const { form, isKept, finish } = useForm();
-  const keeper = useFormKeeper();
-  const discard = useCommand(async () => {
-    await keeper.discard(form.localId);
-    finish(null);
-  });
+  const { isKept, finish } = useForm();
   if (!isKept) return null;
   return (
     <ConfirmedButton
@@ -170,7 +163,7 @@ function DiscardButton(): ReactNode {
       label={t('form.discard')}
       question={t('form.discardQuestion')}
       explanation={t('form.discardExplanation')}
-      onPress={discard.run}
+      onPress={() => finish(null)}
     />
   );
 }

@@ -27,7 +27,7 @@ type FormState = Readonly<{
   showProblems: () => void;
   /** Null unless a point is being sought. Then, the last fix that was not good enough. */
   seeking: Readonly<{ poorFix: Fix | null }> | null;
-  /** Leaves for the saved action, or just leaves. */
+  /** Drops the form, and leaves for the saved action if there is one. */
   finish: (savedId: string | null) => void;
 }>;
 
@@ -42,7 +42,7 @@ export function FormProvider({ opened, showProblems, children }: Props): ReactNo
   const toast = useToast();
   const navigation = useHoldingNavigation();
   const { land } = useHolding();
-  const { keep } = useFormKeeper();
+  const { keep, discard } = useFormKeeper();
 
   const [form, setForm] = useState(opened.form);
   const [isKept, setKept] = useState(opened.isResumed);
@@ -93,6 +93,8 @@ export function FormProvider({ opened, showProblems, children }: Props): ReactNo
     finish(savedId) {
       if (isFinished.current) return;
       isFinished.current = true;
+      // Also after a save, since a fix or a key may have stored the form again while that ran.
+      discard(form.localId).catch(() => toast(t('common.failed')));
       const beneath = navigation.getState().routes.at(-2);
       const isShownBeneath =
         beneath?.name === 'ActionDetail' && isEqual(beneath.params, { localId: savedId });

@@ -6,6 +6,7 @@ import { deleteAction } from '../../application/deleteAction';
 import { nameElement, removeGroup, saveGroup } from '../../application/labelLand';
 import { listHoldings } from '../../db/repositories/holdings';
 import { listLabels } from '../../db/repositories/labels';
+import { downloadHoldings } from '../download';
 
 const scene = setScene();
 
@@ -80,6 +81,20 @@ test('a new phone gets a history of many pages, each action once', async () => {
   }
   const notes = (await (await scene.addPhone()).actions()).map((action) => Number(action.notes));
   expect(notes).toEqual(range(2300).reverse());
+});
+
+test('a slow download does not bring back what a faster one has seen deleted', async () => {
+  const { server, phone } = scene;
+  const { query } = phone.cloud;
+  server.desk.add({ holdingId: 'h1', status: 'draft', content: content() });
+  jest.spyOn(phone.cloud, 'query').mockImplementationOnce(async (wanted) => {
+    const page = await query(wanted);
+    scene.atDesk('remove', server.records()[0]);
+    await phone.sync();
+    return page;
+  });
+  await downloadHoldings(phone.workspace, ['h1']);
+  expect(await phone.actions()).toEqual([]);
 });
 
 test('land that the registry drops is retired, for a new phone too, and can come back', async () => {
