@@ -16,7 +16,7 @@ export async function startBackEnd(site: Site, citizens: readonly Enrolment[] = 
   const stops = [
     await startEmulators(site),
     await serve(site, 'registry', registryApp(ledger)),
-    await serve(site, 'identity', identityApp(site, ledger.citizens)),
+    await serve(site, 'identity', await identityApp(site, ledger.citizens)),
     await serve(site, 'tiles', tilesApp()),
   ];
   return async () => {

@@ -12,6 +12,7 @@ export function runExpo(
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       ...options.env,

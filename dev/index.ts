@@ -13,6 +13,7 @@ import { LOOPBACK } from './addresses';
 import { BrowserDateInput } from './browser/BrowserDateInput';
 import { exporter } from './browser/exporter';
 import { LeafletMapView } from './browser/LeafletMapView';
+import { likeAPhone } from './browser/location';
 import { nameControls } from './browser/nameControls';
 import { secureStore } from './browser/secureStore';
 import { tileFiles } from './browser/tileFiles';
@@ -27,10 +28,7 @@ function start(): void {
     DateInput: BrowserDateInput,
     tileFiles,
     exporter,
-    location: {
-      ...common.location,
-      openSettings: async () => alert("Allow location in the browser's settings for this site."),
-    },
+    location: likeAPhone(common.location),
   };
   nameControls();
   // As on a phone, so that a tab which is not shown cannot take the keyboard's focus.

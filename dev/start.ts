@@ -41,7 +41,7 @@ function printAddresses(site: Site): void {
   Tiles          ${urlOf(site, 'tiles')}
   Emulators      ${urlOf(site, 'auth')} (Auth), ${urlOf(site, 'firestore')} (Firestore), ${urlOf(site, 'functions')} (Functions)
 
-  Ctrl-C stops everything.
+  The first load builds the app, and can take a minute. Ctrl-C stops everything.
 `);
 }
 

@@ -5,7 +5,7 @@ import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import appConfig from '@xeira/mobile/app.json';
 import { Hono } from 'hono';
 import { html } from 'hono/html';
-import Provider from 'oidc-provider';
+import type Provider from 'oidc-provider';
 
 import { type Site, urlOf } from '../addresses';
 import { DEV_CREDENTIALS } from '../credentials';
@@ -23,8 +23,11 @@ const TEN_MINUTES = 600;
 const RUN = `${randomUUID()}.`;
 
 /** A standard OpenID provider, whose login page is a list of test citizens. */
-export function identityApp(site: Site, citizens: Citizens): Hono<{ Bindings: HttpBindings }> {
-  const provider = createProvider(site, citizens);
+export async function identityApp(
+  site: Site,
+  citizens: Citizens
+): Promise<Hono<{ Bindings: HttpBindings }>> {
+  const provider = await createProvider(site, citizens);
   const answerProtocol = provider.callback();
   const app = new Hono<{ Bindings: HttpBindings }>();
 
@@ -46,11 +49,13 @@ export function identityApp(site: Site, citizens: Citizens): Hono<{ Bindings: Ht
   return app;
 }
 
-function createProvider(site: Site, citizens: Citizens): Provider {
+async function createProvider(site: Site, citizens: Citizens): Promise<Provider> {
+  // It prints warnings as it loads, which would bury a message about a busy port.
+  const { default: OpenIdProvider } = await import('oidc-provider');
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const pages = [site, { ...site, host: 'localhost' }].map((each) => urlOf(each, 'app'));
   const lifetimes = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'];
-  return new Provider(urlOf(site, 'identity'), {
+  return new OpenIdProvider(urlOf(site, 'identity'), {
     clients: [
       {
         client_id: DEV_CREDENTIALS.clientId,

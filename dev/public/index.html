@@ -43,6 +43,6 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p style="margin: auto; font: 16px sans-serif; color: #fff">Xeira…</p></div>
   </body>
 </html>

@@ -17,7 +17,7 @@ export function holdingPage(desk: Desk, holdingId: string): Markup {
     'Registry desk',
     html`<p><a href="/">All citizens</a></p>
       ${control('refuseNext', 'Refuse the next change with 422', { holdingId }, reasonInput())}
-      <p>The ${actions.length} actions changed last:</p>
+      <p>The actions changed last:</p>
       ${actions.map(actionCard)}`
   );
 }
