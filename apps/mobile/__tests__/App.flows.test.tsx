@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 
 import { createKeyValues } from '../../../test/support/keyValues';
 import { createMemoryServer } from '../../../test/support/memoryServer';
@@ -13,7 +13,7 @@ configure({ asyncUtilTimeout: 20_000 });
 jest.useFakeTimers({ advanceTimers: true });
 afterAll(() => jest.useRealTimers());
 
-const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const tap = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 /** The whole app on React Native's own components and the phone's views, which no browser shows. */
 async function openHolding(overrides) {

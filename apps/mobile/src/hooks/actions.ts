@@ -36,7 +36,12 @@ export function useAction(localId: string | null): Action | null | undefined {
 /** Lets the detail show an action that has just been saved, without reading it back first. */
 export function useActionPrimer(): (action: Action) => void {
   const queries = useQueryClient();
-  return (action) => queries.setQueryData(actionKey(action.holdingId, action.localId), action);
+  return (action) => {
+    const queryKey = actionKey(action.holdingId, action.localId);
+    queries.setQueryData(queryKey, action);
+    // A sync may have moved it on already.
+    void queries.invalidateQueries({ queryKey });
+  };
 }
 
 export function useActionList(filter: ActionFilter): { actions?: Action[]; loadMore: () => void } {

@@ -1,5 +1,13 @@
 import type { Bounds, ElementOf, ElementRef, LandElement, LandIndex, Point } from '@xeira/domain';
-import { around, boundsOf, distanceToShapeM, isParcel, joined, parcelsOf } from '@xeira/domain';
+import {
+  around,
+  boundsOf,
+  distanceToShapeM,
+  isParcel,
+  joined,
+  parcelsOf,
+  refOf,
+} from '@xeira/domain';
 import { sortBy } from 'es-toolkit';
 import Flatbush from 'flatbush';
 
@@ -38,6 +46,11 @@ export function parcelsNear(land: LandIndex, point: Point, metres: number): Shap
     .filter(({ distance }) => distance <= metres);
   const order = sortBy(measured, ['distance', ({ parcel }) => parcel.kind !== 'enclosure']);
   return order.map(({ parcel }) => parcel);
+}
+
+/** A choice of the one parcel under a point, or else the nearest within reach, or else of none. */
+export function nearestParcel(land: LandIndex, point: Point, reachM = 0): ElementRef[] {
+  return parcelsNear(land, point, reachM).slice(0, 1).map(refOf);
 }
 
 /** Everything under a point, from the most particular to the most general. */

@@ -2,7 +2,7 @@ import type { ElementRef, LandIndex, Point } from '@xeira/domain';
 import { distanceToShapeM } from '@xeira/domain';
 
 import type { Fix } from '../services/location';
-import { shapesOf } from './atlas';
+import { nearestParcel, shapesOf } from './atlas';
 
 export const WORST_ACCURACY_M = 50;
 
@@ -16,6 +16,11 @@ export function isFresh(fix: Fix, now: Date): boolean {
 export function isAccurate({ accuracyM }: Fix): boolean {
   // iOS reports an invalid fix with a negative accuracy.
   return accuracyM !== null && accuracyM >= 0 && accuracyM <= WORST_ACCURACY_M;
+}
+
+/** The parcel where the user stands, as far as a fix can tell. */
+export function landUnderfoot(land: LandIndex, fix: Fix | null): ElementRef[] {
+  return fix && isAccurate(fix) ? nearestParcel(land, fix, fix.accuracyM ?? 0) : [];
 }
 
 /** Metres from a point to the nearest of the chosen land. Null if that is within the buffer. */

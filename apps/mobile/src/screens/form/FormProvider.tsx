@@ -10,8 +10,7 @@ import { useFormKeeper } from '../../hooks/forms';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useFixes } from '../../hooks/location';
 import { createRequiredContext } from '../../lib/requiredContext';
-import { parcelsNear } from '../../map/atlas';
-import { isAccurate } from '../../map/fixes';
+import { isAccurate, landUnderfoot } from '../../map/fixes';
 import type { Fix } from '../../services/location';
 import { useHoldingNavigation } from '../routes';
 
@@ -67,9 +66,7 @@ export function FormProvider({ opened, showProblems, children }: Props): ReactNo
   useFixes(isSeeking, (fix) => {
     if (!isAccurate(fix)) return setPoorFix(fix);
     const { lat, lng, accuracyM } = fix;
-    const underfoot = parcelsNear(land, fix, accuracyM ?? 0)
-      .slice(0, 1)
-      .map(refOf);
+    const underfoot = landUnderfoot(land, fix);
     setForm((current) => ({
       ...current,
       point: current.point ?? { lat, lng, accuracyM },

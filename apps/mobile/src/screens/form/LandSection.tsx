@@ -49,15 +49,19 @@ export function LandSection(): ReactNode {
           />
         </Card>
       </FieldFrame>
+      {neighbours.length > 0 && (
+        <ChipStrip>
+          {neighbours.map((parcel) => (
+            <Chip
+              key={elementKey(parcel)}
+              icon="near-me"
+              label={elementTitle(wording, open, parcel)}
+              onPress={() => replace([parcel])}
+            />
+          ))}
+        </ChipStrip>
+      )}
       <ChipStrip>
-        {neighbours.map((parcel) => (
-          <Chip
-            key={elementKey(parcel)}
-            icon="near-me"
-            label={elementTitle(wording, open, parcel)}
-            onPress={() => replace([parcel])}
-          />
-        ))}
         {memory.lastLand.length > 0 && !isAsLastTime && (
           <Chip
             icon="history"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { useHolding } from '../../hooks/HoldingProvider';
-import { parcelsNear } from '../../map/atlas';
+import { nearestParcel } from '../../map/atlas';
 import { ALL_LAYERS } from '../../map/layers';
 import type { MapMarker } from '../../services/mapView';
 import { PIN_COLOURS } from '../../theme/mapColours';
@@ -28,7 +28,7 @@ export function LandMapScreen({ navigation }: FormScreenProps<'LandMap'>): React
       subtitle={t('land.pickHint')}
       onBack={() => navigation.goBack()}
     >
-      <FormMap onPress={(point) => toggle(parcelsNear(land, point, 0).slice(0, 1))} />
+      <FormMap onPress={(point) => toggle(nearestParcel(land, point))} />
       <LandFooter />
     </Screen>
   );
@@ -42,7 +42,7 @@ export function PinMapScreen({ navigation }: FormScreenProps<'PinMap'>): ReactNo
 
   function place({ lat, lng }: Point): void {
     change({ point: { lat, lng, accuracyM: null } });
-    if (refs.length === 0) replace(parcelsNear(land, { lat, lng }, 0).slice(0, 1));
+    if (refs.length === 0) replace(nearestParcel(land, { lat, lng }));
   }
 
   return (

@@ -12,9 +12,8 @@ import { SPACE } from '../../theme/theme';
 import { LocationNotice } from '../shared/LocationNotice';
 import { UnfinishedFormNotice } from '../shared/UnfinishedFormNotice';
 
-/** The notices over the map, and the mark of its centre, which "+" goes by when there is no fix. */
-export function MapOverlay(): ReactNode {
-  const [isDismissed, setDismissed] = useState(false);
+/** Marks the map's centre, which "+" goes by when the user is not standing on their land. */
+export function CentreMark(): ReactNode {
   return (
     <>
       <View style={styles.centre}>
@@ -23,12 +22,18 @@ export function MapOverlay(): ReactNode {
       <View style={styles.centre}>
         <Icon name="plus" colour={PIN_COLOURS.cluster} size={22} />
       </View>
-      <Column gap="s" style={styles.notices}>
-        <UnfinishedFormNotice />
-        {!isDismissed && <LocationNotice onDismiss={() => setDismissed(true)} />}
-        <TileProgress />
-      </Column>
     </>
+  );
+}
+
+export function MapNotices(): ReactNode {
+  const [isDismissed, setDismissed] = useState(false);
+  return (
+    <Column gap="s" style={styles.notices}>
+      <UnfinishedFormNotice />
+      {!isDismissed && <LocationNotice onDismiss={() => setDismissed(true)} />}
+      <TileProgress />
+    </Column>
   );
 }
 

@@ -6,7 +6,8 @@ import { IconButton } from '../../components/IconButton';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { givesFixes, useLocationAccess } from '../../hooks/location';
 import { usePreferences } from '../../hooks/PreferencesProvider';
-import { atlasOf, boundsOfChoice, elementsAt, parcelsNear } from '../../map/atlas';
+import { atlasOf, boundsOfChoice, elementsAt, nearestParcel } from '../../map/atlas';
+import { landUnderfoot } from '../../map/fixes';
 import { framed } from '../../map/framing';
 import type { MapCamera, MapMarker } from '../../services/mapView';
 import type { TabScreenProps } from '../routes';
@@ -14,7 +15,7 @@ import { NewActionButton } from '../shared/NewActionButton';
 import { TabScreen } from '../shared/TabScreen';
 import { LandMap, useViewport } from './LandMap';
 import { LayerSheet } from './LayerSheet';
-import { MapOverlay } from './MapOverlay';
+import { CentreMark, MapNotices } from './MapOverlay';
 import { HereFace } from './markers';
 import { useActionMarkers } from './useActionMarkers';
 import { useWhereabouts } from './useWhereabouts';
@@ -37,7 +38,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNo
     if (bounds) zoomTo(framed(bounds));
   }, [chosen, land, zoomTo]);
 
-  const { latest, trusted, centre } = useWhereabouts(zoomTo);
+  const { latest, fresh, centre } = useWhereabouts(zoomTo);
   const pins = useActionMarkers(viewport.shown, zoomTo);
   const here: MapMarker[] = latest
     ? [{ key: 'here', point: latest, label: t('map.here'), face: <HereFace />, anchor: 'centre' }]
@@ -52,9 +53,8 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNo
   }
 
   function suggestLand(): ElementRef[] {
-    const fix = trusted();
-    const underfoot = fix ? parcelsNear(land, fix, fix.accuracyM ?? 0) : [];
-    return [...underfoot, ...parcelsNear(land, centreOf(viewport.shown), 0)].slice(0, 1).map(refOf);
+    const underfoot = landUnderfoot(land, fresh());
+    return underfoot.length > 0 ? underfoot : nearestParcel(land, centreOf(viewport.shown));
   }
 
   return (
@@ -76,7 +76,8 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNo
         markers={[...here, ...(layers.actions ? pins : [])]}
         onPress={openLandAt}
       >
-        <MapOverlay />
+        {landUnderfoot(land, fresh()).length === 0 && <CentreMark />}
+        <MapNotices />
         <NewActionButton suggestLand={suggestLand}>
           <IconButton
             kind="raised"

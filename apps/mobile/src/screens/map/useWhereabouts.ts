@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/Toast';
 import { useFixes } from '../../hooks/location';
-import { isAccurate, isFresh } from '../../map/fixes';
+import { isFresh } from '../../map/fixes';
 import type { Fix } from '../../services/location';
 import { useServices } from '../../services/services';
 
 type Whereabouts = Readonly<{
   /** To draw. It lives only in memory. */
   latest: Fix | null;
-  /** To choose land by: null unless it is both fresh and accurate. */
-  trusted: () => Fix | null;
+  /** To choose land by: null once it has gone stale. */
+  fresh: () => Fix | null;
   centre: () => void;
 }>;
 
@@ -38,10 +38,7 @@ export function useWhereabouts(zoomTo: (bounds: Bounds) => void): Whereabouts {
 
   return {
     latest,
-    trusted() {
-      const fix = fresh();
-      return fix && isAccurate(fix) ? fix : null;
-    },
+    fresh,
     centre() {
       const fix = fresh();
       isCentringDue.current = fix === null;

@@ -86,11 +86,12 @@ test('a new phone gets a history of many pages, each action once', async () => {
 test('a slow download does not bring back what a faster one has seen deleted', async () => {
   const { server, phone } = scene;
   const { query } = phone.cloud;
+  phone.workspace.engine.stop();
   server.desk.add({ holdingId: 'h1', status: 'draft', content: content() });
   jest.spyOn(phone.cloud, 'query').mockImplementationOnce(async (wanted) => {
     const page = await query(wanted);
     scene.atDesk('remove', server.records()[0]);
-    await phone.sync();
+    await downloadHoldings(phone.workspace, ['h1']);
     return page;
   });
   await downloadHoldings(phone.workspace, ['h1']);
