@@ -1,4 +1,3 @@
-import { refOf } from '@xeira/domain';
 import { isEqual } from 'es-toolkit';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
