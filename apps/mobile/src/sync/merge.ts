@@ -8,14 +8,18 @@ import { blankRecord, conflictCopy, operationFor } from './records';
 
 export type FinalOutcome = Exclude<Outcome, { outcome: 'resend' | 'retry' }>;
 
+/** What is left of a deleted action's content. */
+const ERASED = { elementRefs: [], lat: null, lng: null, gpsAccuracyM: null, values: {}, notes: '' };
+
 /** The records to store once a registry copy has arrived. None if it brings nothing new. */
 export function mergeCopy(
   action: StoredAction | undefined,
   copy: RegistryCopy,
   system: System
 ): StoredAction[] {
-  if (!action)
+  if (!action) {
     return copy.content ? [adopt(blankRecord(copy, copy.content, copy.version), copy)] : [];
+  }
 
   if (action.request && action.request.changeId === copy.lastChangeId) {
     return mergeVerdict(action, { outcome: 'accepted', copy }, system);
@@ -90,8 +94,6 @@ function adopt(action: StoredAction, copy: RegistryCopy): StoredAction {
     syncError,
   };
 }
-
-const ERASED = { elementRefs: [], lat: null, lng: null, gpsAccuracyM: null, values: {}, notes: '' };
 
 function refuse(action: StoredAction, refusal: Refusal, system: System): StoredAction {
   const at = system.now().toISOString();

@@ -24,10 +24,10 @@ export async function resend(link: Link, requests: readonly ChangeRequest[]): Pr
   );
   const { verdicts, spans } = await forward(link, requests);
   // The session and the holding have passed the function's checks, so the request is at fault.
-  const blame = ({ changeId, ...outcome }: Verdict): Verdict =>
-    outcome.outcome === 'resend' && denied.has(changeId)
-      ? { changeId, outcome: 'refused', refusal: { cause: 'malformed' } }
-      : { changeId, ...outcome };
+  const blame = (verdict: Verdict): Verdict =>
+    verdict.outcome === 'resend' && denied.has(verdict.changeId)
+      ? { ...verdict, outcome: 'refused', refusal: { cause: 'malformed' } }
+      : verdict;
   return { verdicts: verdicts.map(blame), spans };
 }
 

@@ -71,6 +71,27 @@ test('an unfinished edit is taken up again, and goes when it is saved', async ()
   expect(await scene.phone.workspace.database.read(listForms)).toEqual([]);
 });
 
+test('a duplicate is a new action, and nothing opens once the original is deleted', async () => {
+  const { localId } = await scene.synced(treatment());
+  const { form } = await open({ from: 'duplicate', localId });
+  expect(form).toMatchObject({ basedOn: null, typeCode: 'treatment', date: '2026-06-15' });
+  expect(form.localId).not.toBe(localId);
+
+  const { workspace } = scene.phone;
+  expect([await deleteAction(workspace, localId), await deleteAction(workspace, localId)]).toEqual([
+    true,
+    true,
+  ]);
+  expect(await open({ from: 'edit', localId })).toBeNull();
+});
+
+test('an action of a type that the registry has dropped still opens, but cannot be finalised', async () => {
+  const orphan = content({ typeCode: 'dropped', notes: 'Segue aquí' });
+  const { localId } = await scene.synced(orphan);
+  expect(await open({ from: 'edit', localId })).toMatchObject({ form: { notes: 'Segue aquí' } });
+  await expect(scene.phone.finalise(orphan)).rejects.toThrow('not on this phone');
+});
+
 test.each([
   ['nothing', async () => {}, 0],
   ['a queued action', () => scene.phone.save(content()), 1],

@@ -21,8 +21,8 @@ import type { Firebase } from './openFirebase';
 /** Offline, the SDK's promises never settle. */
 const DEADLINE_MS = 20_000;
 
-/** A query may bring megabytes of land over one bar of signal. */
-const QUERY_DEADLINE_MS = 90_000;
+/** For a backlog, or a holding's land, over one bar of signal. */
+const BULK_DEADLINE_MS = 60_000;
 
 export function createCloud({ auth, firestore, writer, functions }: Firebase, uid: string): Cloud {
   /** One user's work is never sent under another's token. */
@@ -58,14 +58,14 @@ export function createCloud({ auth, firestore, writer, functions }: Firebase, ui
         // Offline, plain `getDocs` succeeds with no documents.
         const { docs } = await withTimeout(
           () => getDocsFromServer(toQuery(firestore, wanted)),
-          QUERY_DEADLINE_MS
+          BULK_DEADLINE_MS
         );
         return docs.map(identified<Data>);
       }),
 
     watch: (wanted, onChanged) => watchServer(toQuery(firestore, wanted), onChanged),
 
-    write: (writes) => asUser(() => withTimeout(() => commit(writer, writes), DEADLINE_MS)),
+    write: (writes) => asUser(() => withTimeout(() => commit(writer, writes), BULK_DEADLINE_MS)),
 
     reconnect: () =>
       asUser(async () => {

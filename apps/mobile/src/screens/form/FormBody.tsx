@@ -1,20 +1,15 @@
-import { type ActionType, FIELD, type FieldDef, isDosedBySpray, plusDays } from '@xeira/domain';
-import { partition } from 'es-toolkit';
+import { type ActionType, plusDays } from '@xeira/domain';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ConfirmedButton } from '../../components/ConfirmedButton';
 import { DateField } from '../../components/DateField';
-import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
-import { useAction } from '../../hooks/actions';
 import { useToday } from '../../hooks/useToday';
-import { describeStrayValues } from '../../i18n/actions';
-import { describeFault, describeRefusal } from '../../i18n/faults';
+import { describeFault } from '../../i18n/faults';
 import { useWording } from '../../i18n/wording';
-import { CONCERN_SIGNS } from '../../theme/symbols';
 import { HarvestWarning } from '../shared/HarvestWarning';
+import { EditNotices } from './EditNotices';
 import { FilledFormContext, useFilledForm, useFormReading } from './filledForm';
 import { FormFooter } from './FormFooter';
 import { useForm } from './FormProvider';
@@ -22,7 +17,7 @@ import { Flaggable, FormScroll } from './FormScroll';
 import { LandSection } from './LandSection';
 import { PointSection, StrayPointWarning } from './PointSection';
 import { ProductLines, UsedBefore } from './ProductLines';
-import { ValueField } from './ValueField';
+import { TypeFields } from './TypeFields';
 
 export function FormBody({ type }: Readonly<{ type: ActionType }>): ReactNode {
   const filled = useFormReading(type);
@@ -48,39 +43,6 @@ export function FormBody({ type }: Readonly<{ type: ActionType }>): ReactNode {
   );
 }
 
-function EditNotices(): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
-  const { form } = useForm();
-  const { type } = useFilledForm();
-  const action = useAction(form.basedOn && form.localId);
-  if (!action) return null;
-
-  const stray =
-    action.typeCode === type.code ? describeStrayValues(wording, type, action.values) : [];
-  return (
-    <>
-      {action.syncError && (
-        <Notice
-          {...CONCERN_SIGNS.rejected}
-          title={t('detail.refused')}
-          text={describeRefusal(wording, type, action.syncError)}
-        />
-      )}
-      {action.conflictOf !== null && (
-        <Notice {...CONCERN_SIGNS.conflict} text={t('conflict.savesAsNew')} />
-      )}
-      {stray.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          text={t('form.strayValues', { values: stray.map(({ value }) => value).join(', ') })}
-        />
-      )}
-    </>
-  );
-}
-
 function ActionDate(): ReactNode {
   const wording = useWording();
   const { form, change } = useForm();
@@ -102,37 +64,6 @@ function ActionDate(): ReactNode {
         />
       </DateField>
     </Flaggable>
-  );
-}
-
-/** What is required or expected comes first. The rest folds away, unless it is all there is. */
-function TypeFields(): ReactNode {
-  const { t } = useWording();
-  const { type, flagged, content } = useFilledForm();
-  const fields = type.fields.filter((field) => !field.repeats);
-  const [required, optional] = partition(fields, (field) => field.required);
-  const [expected, rest] = partition(
-    optional,
-    (field) =>
-      field.expected === true || (field.key === FIELD.sprayVolume && isDosedBySpray(content.values))
-  );
-  const [isUnfolded, setUnfolded] = useState(rest.length === fields.length);
-  if (!isUnfolded && rest.some(({ key }) => flagged[`values.${key}`])) setUnfolded(true);
-
-  const filledCount = rest.filter(({ key }) => key in content.values).length;
-  const render = (field: FieldDef): ReactNode => <ValueField key={field.key} field={field} />;
-  return (
-    <>
-      {[...required, ...expected, ...(isUnfolded ? rest : [])].map(render)}
-      {!isUnfolded && rest.length > 0 && (
-        <Button
-          kind="secondary"
-          icon="chevron-down"
-          label={filledCount > 0 ? t('form.moreFilled', { count: filledCount }) : t('form.more')}
-          onPress={() => setUnfolded(true)}
-        />
-      )}
-    </>
   );
 }
 
