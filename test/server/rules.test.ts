@@ -14,12 +14,15 @@ import {
   getDoc,
   getDocs,
   setDoc,
+  setLogLevel,
   updateDoc,
 } from 'firebase/firestore';
 
 import { portOf, PROJECT_ID } from '../../dev/addresses';
 import { closeClients, documents } from '../support/emulated';
 import { site } from '../support/site';
+
+setLogLevel('silent');
 
 const uid = randomUUID();
 const paths = pathsOf(uid);

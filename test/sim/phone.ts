@@ -4,7 +4,7 @@ import { CloudError } from '@xeira/mobile/src/services/cloud';
 import { createKeyValues } from '../support/keyValues';
 import { createSqlFiles } from '../support/sqlite';
 
-export class DiskError extends Error {}
+class DiskError extends Error {}
 
 const never = () => new Promise(() => {});
 
@@ -28,6 +28,7 @@ export function createPhone(name, server, network) {
     diskFault: null,
     networkFaults: [],
     crashes: [],
+    noteCrash: (error) => error instanceof DiskError || phone.crashes.push(error),
     onConnectivity: (_isConnected) => {},
     file: () => [...sqlFiles.files.values()][0],
     rows: () =>
@@ -39,12 +40,15 @@ export function createPhone(name, server, network) {
         .map((json) => JSON.parse(json)),
     newId: () => `${name}-${++ids}`,
 
-    async launch() {
+    /** A fault can strike the launch too, and then there is no workspace. */
+    launch() {
       phone.kill();
       life = { isOver: false };
-      phone.workspace = await openWorkspace(servicesFor(life), 'ana');
-      phone.workspace.engine.follow('h1');
-      void phone.workspace.engine.syncNow();
+      openWorkspace(servicesFor(life), 'ana').then((workspace) => {
+        phone.workspace = workspace;
+        workspace.engine.follow('h1');
+        void workspace.engine.syncNow();
+      }, phone.noteCrash);
     },
 
     /** Nothing of the dead process runs on: its calls simply never return. */
@@ -121,7 +125,7 @@ export function createPhone(name, server, network) {
       system: {
         now: () => new Date(server.clock.now.getTime() + phone.clockErrorMs),
         newId: phone.newId,
-        reportError: (error) => error instanceof DiskError || phone.crashes.push(error),
+        reportError: phone.noteCrash,
       },
     };
   }

@@ -6,7 +6,6 @@ import fc from 'fast-check';
 
 import { content, smallFarm } from '../support/farm';
 import { NETWORK_FAULTS } from './network';
-import { DiskError } from './phone';
 import { runToRest } from './world';
 
 const DAY_MS = 86_400_000;
@@ -21,7 +20,7 @@ function noteAuthor(world, localId, author) {
 
 /** Runs a use case that a kill or a failed write may cut short. */
 async function asUser(phone, act) {
-  act(phone.workspace).catch((error) => error instanceof DiskError || phone.crashes.push(error));
+  act(phone.workspace).catch(phone.noteCrash);
   await runToRest();
 }
 
@@ -185,7 +184,7 @@ export const histories = fc.array(step, { maxLength: 80, size: 'max' });
 
 export async function take(world, next) {
   const phone = world.phones[next.phone];
-  if (!phone.workspace) await phone.launch();
+  if (!phone.workspace) phone.launch();
   await runToRest();
   if (phone.workspace) await STEPS[next.kind][1](world, phone, next);
   await runToRest();

@@ -44,7 +44,7 @@ export async function createWorld() {
       throw new CallError('unavailable', 'Firestore failed.');
     });
 
-  for (const phone of world.phones) await phone.launch();
+  for (const phone of world.phones) phone.launch();
   await runToRest();
   return world;
 }
@@ -62,7 +62,7 @@ export async function heal(world) {
       diskFault: null,
       networkFaults: [],
     });
-    if (!phone.workspace) await phone.launch();
+    if (!phone.workspace) phone.launch();
   }
   do {
     world.network.release(0);

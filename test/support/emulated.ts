@@ -5,7 +5,6 @@ import { createFirestoreDocuments } from '@xeira/functions/src/store/firestoreDo
 import { createCloud } from '@xeira/mobile/src/platform/firebase/cloud';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
 import * as admin from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -20,7 +19,6 @@ Object.assign(process.env, {
   FIRESTORE_EMULATOR_HOST: `${site.host}:${portOf(site, 'firestore')}`,
   METADATA_SERVER_DETECTION: 'none',
 });
-setLogLevel('silent');
 
 const adminApp = admin.initializeApp({ projectId: PROJECT_ID });
 

@@ -36,7 +36,6 @@ export const FIELD = {
   treatedArea: 'treatedAreaHa',
   crop: 'crop',
   product: 'product',
-  registrationNumber: 'registrationNumber',
   dose: 'dose',
   doseUnit: 'doseUnit',
   safetyDays: 'safetyDays',

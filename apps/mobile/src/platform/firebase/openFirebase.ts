@@ -1,7 +1,7 @@
 import { FUNCTIONS_REGION } from '@xeira/domain';
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Firestore, getFirestore, setLogLevel } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 
@@ -21,6 +21,10 @@ export function openFirebase(
   persistence: Persistence,
   name?: string
 ): Firebase {
+  // Their warnings quote the failed request, which would put coordinates in the phone's log.
+  setLogLevel('silent');
+  lite.setLogLevel('silent');
+
   const app = initializeApp(options, name);
   return {
     auth: initializeAuth(app, { persistence }),
