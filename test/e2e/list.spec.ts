@@ -193,6 +193,10 @@ test('parcel groups: names and groups are searchable, and follow the user to a n
   await otherPhone.signIn(farmer);
   await otherPhone.openHolding();
   await otherPhone.goTo('Actions');
+  const search = otherPhone.field('Buscar observacións e produtos');
+  await search.fill('agro');
+  await expect(otherPhone.rows()).toHaveCount(0);
+  await search.fill('VEIGA');
   await expect(otherPhone.rows()).toContainText(['A Veiga e 1 máis']);
   await otherPhone.startAction('Sega', 'veiga');
   await expect(otherPhone.part('recap')).toHaveText('A Veiga · 1,2 ha');

@@ -40,6 +40,8 @@ export type ActionFilter = Readonly<{
   from?: Day;
   to?: Day;
   search?: string;
+  /** For a search word that is in some parcel's own name: the keys of that land. */
+  landByWord?: readonly (readonly [word: string, elementKeys: readonly string[]])[];
   /** Recorded on any of these, by `elementKey`. */
   elementKeys?: readonly string[];
   localIds?: readonly string[];

@@ -23,6 +23,7 @@ test.each([
   [{ search: ' VINA  fertil' }, ['pruning']],
   [{ search: 'vin\u0303a' }, ['pruning']],
   [{ search: 'cobrex' }, ['treatment']],
+  [{ search: 'veiga cobrex', landByWord: [['veiga', ['enclosure:e1']]] }, ['treatment']],
   [{ search: '%' }, ['pruning']],
   [{ search: "_' OR 1=1 --" }, []],
   [{ status: 'draft' }, ['pruning']],

@@ -81,6 +81,7 @@ export async function findRestrictingTreatment(
 
 function whereOf(holdingId: string, filter: ActionFilter): Condition {
   const { status, typeCode, from, to, search = '', elementKeys, localIds, drawnAt } = filter;
+  const landByWord = new Map(filter.landByWord);
   const conditions = compact<Condition | '' | undefined>([
     ['holding_id = ? AND deleted = 0', holdingId],
     // The plus keeps SQLite on the index that is already in date order.
@@ -95,10 +96,17 @@ function whereOf(holdingId: string, filter: ActionFilter): Condition {
       ...drawnAt.bounds,
       JSON.stringify(drawnAt.anchors),
     ],
-    ...searchWords(search).map((word): Condition => ['instr(search_text, ?)', word]),
+    ...searchWords(search).map((word) => wordCondition(word, landByWord.get(word))),
   ]);
   return [
     conditions.map(([text]) => text).join(' AND '),
     ...conditions.flatMap(([, ...parameters]) => parameters),
   ];
+}
+
+function wordCondition(word: string, elementKeys?: readonly string[]): Condition {
+  const inText = 'instr(search_text, ?)';
+  return elementKeys
+    ? [`(${inText} OR ${ON_ELEMENTS})`, word, JSON.stringify(elementKeys)]
+    : [inText, word];
 }

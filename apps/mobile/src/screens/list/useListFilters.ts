@@ -1,4 +1,13 @@
-import { type Concern, CONCERNS, type ElementRef, hasConcern } from '@xeira/domain';
+import {
+  type Concern,
+  CONCERNS,
+  elementKey,
+  type ElementRef,
+  foldText,
+  hasConcern,
+  onSameGround,
+  searchWords,
+} from '@xeira/domain';
 import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
@@ -9,7 +18,7 @@ import { useHolding } from '../../hooks/HoldingProvider';
 import { useToday } from '../../hooks/useToday';
 import { typeName } from '../../i18n/actions';
 import { formatDay } from '../../i18n/dates';
-import { elementTitle } from '../../i18n/land';
+import { elementTitle, type NamedLand } from '../../i18n/land';
 import { useWording, type Wording } from '../../i18n/wording';
 
 export type Choices = Pick<ActionFilter, 'status' | 'typeCode' | 'from' | 'to' | 'search'> &
@@ -55,7 +64,12 @@ export function useListFilters(element: ElementRef | undefined): ListFilters {
     choices,
     choose: (change) => setChoices({ ...choices, ...change }),
     reset: () => setChoices({}),
-    filter: { ...plain, elementKeys: element && groundKeys, localIds: concern && idsWith(concern) },
+    filter: {
+      ...plain,
+      landByWord: landNamedIn(open, plain.search),
+      elementKeys: element && groundKeys,
+      localIds: concern && idsWith(concern),
+    },
     facets,
     descriptions: compact([
       ...Object.values(facets),
@@ -66,6 +80,15 @@ export function useListFilters(element: ElementRef | undefined): ListFilters {
       (each) => each.count > 0 || each.concern === concern
     ),
   };
+}
+
+function landNamedIn({ land, names }: NamedLand, search = ''): ActionFilter['landByWord'] {
+  return searchWords(search).flatMap((word) => {
+    const matching = new Map([...names].filter(([, name]) => foldText(name).includes(word)));
+    if (matching.size === 0) return [];
+    const elements = land.all.filter((element) => matching.has(elementKey(element)));
+    return [[word, onSameGround(land, elements).map(elementKey)]];
+  });
 }
 
 function describeDates({ t, language }: Wording, choices: Choices): string | undefined {
