@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { memoize } from 'es-toolkit';
 
 /** Real SQLite behind the app's own interface. */
-function connectionTo(file) {
+export function connectionTo(file) {
   const prepare = memoize((sql) => file.prepare(sql));
   return {
     script: async (sql) => void file.exec(sql),

@@ -21,11 +21,15 @@ export type Database = Readonly<{
   close: () => Promise<void>;
 }>;
 
-/** Large pages and a 32 MB cache keep a search of years of work in memory. Every commit is flushed. */
+/**
+ * Large pages and a 32 MB cache keep a search of years of work in memory. Every commit is flushed.
+ * The log stays short because an app is killed, not closed, and its next launch reads the log whole.
+ */
 const TUNING = `
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 100;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY`;

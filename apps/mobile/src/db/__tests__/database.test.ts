@@ -1,4 +1,10 @@
-import { createSqlFiles } from '../../../../../test/support/sqlite';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import { connectionTo, createSqlFiles } from '../../../../../test/support/sqlite';
 import { openDatabase } from '../database';
 import { MIGRATIONS } from '../migrations';
 import { readFact, writeFact } from '../repositories/facts';
@@ -33,4 +39,20 @@ test('a failed write leaves nothing, tells nobody, and is never seen by a read b
   await expect(failing).rejects.toThrow('The disk is full.');
   expect(await read).toBeNull();
   expect(onCommit).not.toHaveBeenCalled();
+});
+
+test('a killed app leaves its last commit, and only a short log for the next launch to read', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'xeira-'));
+  const running = new Sqlite(join(folder, 'running'));
+  const database = await openDatabase(connectionTo(running));
+  for (let commit = 1; commit <= 300; commit++) await database.write((sql) => stamp(sql, commit));
+
+  for (const ending of ['', '-wal'])
+    cpSync(join(folder, `running${ending}`), join(folder, `left${ending}`));
+  const left = new Sqlite(join(folder, 'left'));
+  expect(await stampIn(await openDatabase(connectionTo(left)))).toBe(300);
+  expect(left.pragma('wal_checkpoint')[0].log).toBeLessThanOrEqual(100);
+
+  [running, left].forEach((file) => file.close());
+  rmSync(folder, { recursive: true });
 });
