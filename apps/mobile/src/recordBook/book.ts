@@ -6,15 +6,12 @@ import type { Reference } from '../application/loadReference';
 import { elementTitle, type NamedLand, officialReference } from '../i18n/land';
 import type { Wording } from '../i18n/wording';
 
+/** All that goes into a record book besides its actions. */
 export type Book = Reference &
   NamedLand &
   Readonly<{
     wording: Wording;
     holding: Holding;
-    /** Oldest first. */
-    actions: readonly Action[];
-    from: Day;
-    to: Day;
     madeOn: Day;
     /** The filters in words, so that a reader can tell a part of the record from the whole. */
     filters: readonly string[];

@@ -27,22 +27,53 @@ const COMMON = [
   'line',
 ] as const;
 
+/** Takes actions a page at a time, the oldest first, and keeps only their text. */
+type CsvWriter = Readonly<{ add: (actions: readonly Action[]) => void; text: () => string }>;
+
 /** For a Spanish spreadsheet: semicolons and decimal commas. Each product has a row of its own. */
-export function toCsv(book: Book): string {
+export function startCsv(book: Book, typeCodes: readonly string[]): CsvWriter {
   const { t } = book.wording;
-  const usedTypes = new Set(book.actions.map(({ typeCode }) => typeCode));
+  const types = book.types.filter(({ code }) => typeCodes.includes(code));
   // Types share a column where a field has the same label and unit.
-  const columns = uniq(
-    book.types
-      .filter(({ code }) => usedTypes.has(code))
-      .flatMap((type) => type.fields.map((field) => columnOf(book, field)))
+  const columns = uniq(types.flatMap(({ fields }) => fields.map((field) => columnOf(book, field))));
+  const fieldsByType = new Map(
+    types.map(({ code, fields }) => [
+      code,
+      columns.map((column) => fields.find((field) => columnOf(book, field) === column)),
+    ])
   );
-  const fields = [...COMMON.map((name) => t(`book.column.${name}`)), ...columns, t('action.notes')];
-  const data = book.actions.flatMap((action, index) => rowsOf(book, columns, action, index + 1));
-  return BYTE_ORDER_MARK + unparse({ fields, data }, { delimiter: ';' });
+  const noFields = columns.map(() => undefined);
+
+  const headings = [
+    ...COMMON.map((name) => t(`book.column.${name}`)),
+    ...columns,
+    t('action.notes'),
+  ];
+  const pieces = [BYTE_ORDER_MARK + toText([headings])];
+  let entries = 0;
+  return {
+    add(actions) {
+      const rows = actions.flatMap((action) =>
+        rowsOf(book, fieldsByType.get(action.typeCode) ?? noFields, action, ++entries)
+      );
+      pieces.push(toText(rows));
+    },
+    text: () => pieces.join('\r\n'),
+  };
 }
 
-function rowsOf(book: Book, columns: readonly string[], action: Action, entry: number): string[][] {
+/** Row by row: the library grows its text cell by cell, and an engine keeps every such step. */
+function toText(rows: string[][]): string {
+  return rows.map((row) => unparse([row], { delimiter: ';' })).join('\r\n');
+}
+
+/** `fields` has the field that fills each column, where the action's type has one. */
+function rowsOf(
+  book: Book,
+  fields: readonly (FieldDef | undefined)[],
+  action: Action,
+  entry: number
+): string[][] {
   const { wording } = book;
   const type = typeOf(book, action.typeCode);
   const land = landLines(book, action);
@@ -62,10 +93,8 @@ function rowsOf(book: Book, columns: readonly string[], action: Action, entry: n
   const notes = asText(compact([action.notes, ...stray]).join('\n'));
 
   return (type ? linesInUse(type, action.values) : [1]).map((line) => {
-    const cells = new Map(
-      type?.fields.map((field) => [columnOf(book, field), cellOf(book, action, field, line)])
-    );
-    return [...common, String(line), ...columns.map((column) => cells.get(column) ?? ''), notes];
+    const cells = fields.map((field) => (field ? cellOf(book, action, field, line) : ''));
+    return [...common, String(line), ...cells, notes];
   });
 }
 

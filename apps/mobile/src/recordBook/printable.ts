@@ -9,6 +9,7 @@ import {
 import { groupBy, omit } from 'es-toolkit';
 
 import { typeOf } from '../application/loadReference';
+import type { ActionFilter } from '../db/types';
 import { describeValues, formatValue, typeName } from '../i18n/actions';
 import { formatNumericDay } from '../i18n/dates';
 import { formatArea } from '../i18n/land';
@@ -39,14 +40,18 @@ const STYLE = markup`
   .provisional { font-weight: bold; text-transform: uppercase; color: #a8231b; }`;
 
 /** The record book as a page to print: a table for each type, and a line for each product. */
-export function toPrintable(book: Book): string {
-  const { wording, holding, filters } = book;
+export function toPrintable(
+  book: Book,
+  oldestFirst: readonly Action[],
+  { from = oldestFirst[0]?.date, to = oldestFirst.at(-1)?.date }: Pick<ActionFilter, 'from' | 'to'>
+): string {
+  const { wording, holding, filters, madeOn } = book;
   const { t, language } = wording;
   const period = t('book.period', {
-    from: formatNumericDay(book.from),
-    to: formatNumericDay(book.to),
+    from: formatNumericDay(from ?? madeOn),
+    to: formatNumericDay(to ?? madeOn),
   });
-  const tables = Object.entries(groupBy(book.actions, ({ typeCode }) => typeCode)).map(
+  const tables = Object.entries(groupBy(oldestFirst, ({ typeCode }) => typeCode)).map(
     ([code, actions]) => tableOf(book, typeOf(book, code), actions)
   );
   return markup`<!doctype html>
@@ -56,7 +61,7 @@ export function toPrintable(book: Book): string {
       <header>
         <h1>${t('book.title')}</h1>
         <p><b>${holding.name}</b> · ${joinParts(holding.registryCode, holding.municipality)}</p>
-        <p>${joinParts(period, t('list.count', { count: book.actions.length }), t('book.madeOn', { day: formatNumericDay(book.madeOn) }))}</p>
+        <p>${joinParts(period, t('list.count', { count: oldestFirst.length }), t('book.madeOn', { day: formatNumericDay(madeOn) }))}</p>
         ${filters.length > 0 && markup`<p>${t('book.filters', { filters: joinParts(...filters) })}</p>`}
       </header>
       ${tables}

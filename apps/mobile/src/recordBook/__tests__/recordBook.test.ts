@@ -1,34 +1,63 @@
 import { indexLand } from '@xeira/domain';
 import { parse } from 'csv-parse/sync';
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { ACTION_TYPES } from '../../../../../dev/registry/ledger';
 import { content, ref, smallFarm, treatment } from '../../../../../test/support/farm';
 import { forAll } from '../../../../../test/support/property';
+import { createSqlFiles } from '../../../../../test/support/sqlite';
+import { openDatabase } from '../../db/database';
+import { putActions } from '../../db/repositories/actions';
 import { createTranslator } from '../../i18n';
+import { blankRecord } from '../../sync/records';
 import { fileNameOf } from '../book';
-import { toCsv } from '../csv';
+import { startCsv } from '../csv';
 import { toPrintable } from '../printable';
+import { readCsv } from '../readBook';
 
 const { holding, land } = smallFarm();
-const setting = {
+const book = {
   wording: { t: createTranslator('es').t, language: 'es' },
   holding,
   land: indexLand(land),
   types: ACTION_TYPES,
   names: new Map([['enclosure:e1', 'A <Veiga>']]),
   filters: [],
-  from: '2026-01-01',
-  to: '2026-12-31',
   madeOn: '2027-01-07',
 };
 
-const bookOf = (...actions) => ({
-  ...setting,
-  actions: actions.map((action) => ({ status: 'finalised', syncState: 'synced', ...action })),
-});
-const rowsOf = (...actions) =>
-  parse(toCsv(bookOf(...actions)), { bom: true, delimiter: ';', columns: true });
+const recorded = (action) => ({ status: 'finalised', syncState: 'synced', ...action });
+const rowsIn = (text) => parse(text, { bom: true, delimiter: ';', columns: true });
+const pageOf = (action) =>
+  toPrintable(book, [recorded(action)], { from: '2026-01-01', to: '2026-12-31' });
+
+function rowsOf(...actions) {
+  const csv = startCsv(
+    book,
+    actions.map(({ typeCode }) => typeCode)
+  );
+  csv.add(actions.map(recorded));
+  return rowsIn(csv.text());
+}
+
+test.each([0, 1, 500, 1201])(
+  'a CSV of %i actions has each once, the oldest first',
+  async (count) => {
+    const database = await openDatabase(await createSqlFiles().open('a'));
+    const recordOf = (localId, fields) =>
+      blankRecord({ localId, holdingId: holding.id }, fields, '2027-01-01T00:00:00.000Z');
+    const wanted = range(count).map((index) =>
+      recordOf(`a${index}`, content({ notes: `n${index}` }))
+    );
+    await database.write((sql) => putActions(sql, [...wanted, recordOf('other', treatment())]));
+
+    const rows = rowsIn(await database.read((sql) => readCsv(sql, book, { typeCode: 'pruning' })));
+    expect(rows.map((row) => [Object.values(row)[0], row.Observaciones, row.Producto])).toEqual(
+      range(count).map((index) => [String(index + 1), `n${index}`, undefined])
+    );
+  }
+);
 
 test.each([
   '=1+1',
@@ -71,13 +100,15 @@ test('an action whose type and land the registry has dropped is still in both bo
   expect(rowsOf(orphan)).toMatchObject([
     { 'Tipo de actuación': 'Otra actuación', Observaciones: 'Otro dato: 12,5' },
   ]);
-  expect(toPrintable(bookOf(orphan))).toMatch(/Terreno dado de baja.*Otro dato: 12,5/);
+  expect(pageOf(orphan)).toMatch(/Terreno dado de baja.*Otro dato: 12,5/);
 });
 
 test('the printable book escapes what users wrote, and marks what is not final', () => {
-  const page = toPrintable(
-    bookOf({ ...treatment({ product: '<script>' }), status: 'draft', syncState: 'queued' })
-  );
+  const page = pageOf({
+    ...treatment({ product: '<script>' }),
+    status: 'draft',
+    syncState: 'queued',
+  });
   expect(page).toMatch(/Del 01\/01\/2026 al 31\/12\/2026/);
   expect(page).toMatch(
     /36:6:0:0:12:101:1.*A &lt;Veiga&gt;.*&lt;script&gt;.*provisional[^>]*>Borrador, Sin enviar/
@@ -85,7 +116,7 @@ test('the printable book escapes what users wrote, and marks what is not final',
 });
 
 test('a file name is safe whatever the registry code', () => {
-  expect(fileNameOf({ ...setting, holding: { registryCode: '../36/01 2' } })).toBe(
+  expect(fileNameOf({ ...book, holding: { registryCode: '../36/01 2' } })).toBe(
     'cuaderno-36012-2027-01-07'
   );
 });
