@@ -7,7 +7,7 @@ import { findActions } from '../db/repositories/actions';
 import * as search from '../db/repositories/actionSearch';
 import { findAnchorSites, findPointSites } from '../db/repositories/actionSites';
 import type { ActionFilter } from '../db/types';
-import { type Pin, pinsIn, siteCellSize } from '../map/pins';
+import { type Pin, pinsIn, siteCellSize, withShapes } from '../map/pins';
 import { useHolding } from './HoldingProvider';
 import { useUser } from './UserProvider';
 import { useStored, useStoredOptions } from './useStored';
@@ -131,8 +131,9 @@ export function usePins(view: Bounds): Pin[] {
       placeholderData: keepPreviousData,
     }
   );
+  const shaped = useMemo(() => anchors && withShapes(land, anchors), [anchors, land]);
   return useMemo(
-    () => (anchors && points ? pinsIn(land, { anchors, points }, view) : []),
-    [anchors, land, points, view]
+    () => (shaped && points ? pinsIn({ anchors: shaped, points }, view) : []),
+    [points, shaped, view]
   );
 }

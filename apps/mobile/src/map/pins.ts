@@ -1,32 +1,24 @@
-import type {
-  ActionStatus,
-  Bounds,
-  ElementKind,
-  ElementRef,
-  LandIndex,
-  Point,
-} from '@xeira/domain';
-import { centreOf, commonPart, interiorPoint, joined } from '@xeira/domain';
+import type { Bounds, ElementKind, ElementRef, LandIndex, Point, Shape } from '@xeira/domain';
+import { boundsOf, centreOf, commonPart, interiorPoint, joined } from '@xeira/domain';
 import { compact, sumBy } from 'es-toolkit';
 import Supercluster from 'supercluster';
 
-import type { AnchorSite, PointSite } from '../db/repositories/actionSites';
-import { boundsOfChoice, shapesOf } from './atlas';
+import type { AnchorSite, Gathered, PointSite } from '../db/repositories/actionSites';
+import { shapesOf } from './atlas';
 import { cellSize } from './framing';
 
 /** One action, or several that are too close to tell apart. */
-export type Pin = Readonly<{
-  point: Point;
-  count: number;
-  /** Of any one of its actions. */
-  localId: string;
-  status: ActionStatus;
-  bounds: Bounds;
-  /** The elements that stand in for the points which its actions lack. */
-  anchors: readonly string[];
-}>;
+export type Pin = Gathered &
+  Readonly<{
+    point: Point;
+    bounds: Bounds;
+    /** The elements that stand in for the points which its actions lack. */
+    anchors: readonly string[];
+  }>;
 
-export type Sites = Readonly<{ points: readonly PointSite[]; anchors: readonly AnchorSite[] }>;
+type ShapedSite = Readonly<{ site: AnchorSite; shape: Shape }>;
+
+type Sites = Readonly<{ points: readonly PointSite[]; anchors: readonly ShapedSite[] }>;
 
 const MAX_PINS = 100;
 
@@ -38,10 +30,19 @@ export function siteCellSize(view: Bounds): number {
   return cellSize(view, PINS_ALONG * 4);
 }
 
-export function pinsIn(land: LandIndex, sites: Sites, view: Bounds): Pin[] {
+/** Finds the shape that each site is drawn in, which holds for every view. */
+export function withShapes(land: LandIndex, sites: readonly AnchorSite[]): ShapedSite[] {
+  return sites.flatMap((site) => {
+    const [kind, id = ''] = site.anchor.split(':');
+    const [first] = shapesOf(land, [{ kind: kind as ElementKind, id }]);
+    return first ? { site, shape: first.geometry } : [];
+  });
+}
+
+export function pinsIn(sites: Sites, view: Bounds): Pin[] {
   let pins: Pin[] = [
-    ...sites.points.map((site) => ({ ...site, point: centreOf(site.bounds), anchors: [] })),
-    ...compact(sites.anchors.map((site) => anchoredPin(land, site, view))),
+    ...sites.points.map((site) => pinAt(centreOf(site.bounds), site, site.bounds, [])),
+    ...compact(sites.anchors.map((site) => anchoredPin(site, view))),
   ];
   const [west, south, east, north] = view;
   let spacing = Math.max(east - west, north - south) / PINS_ALONG;
@@ -58,23 +59,23 @@ export function pointInside(land: LandIndex, refs: readonly ElementRef[]): Point
   return shape ? interiorPoint(shape.geometry) : null;
 }
 
-function anchoredPin(land: LandIndex, site: AnchorSite, view: Bounds): Pin | null {
-  const [kind, id = ''] = site.anchor.split(':');
-  const first = shapesOf(land, [{ kind: kind as ElementKind, id }]).slice(0, 1);
-  const extent = boundsOfChoice(land, first);
-  if (!extent || !commonPart(extent, view)) return null;
+function anchoredPin({ site, shape }: ShapedSite, view: Bounds): Pin | null {
+  const extent = boundsOf(shape);
+  if (!commonPart(extent, view)) return null;
 
   // A pin hides a shape this small, so the slow search for its inside would not show.
   const isSpeck = Math.max(extent[2] - extent[0], extent[3] - extent[1]) < siteCellSize(view);
-  const point = isSpeck ? centreOf(extent) : pointInside(land, first);
-  return (
-    point && {
-      ...site,
-      point,
-      bounds: [point.lng, point.lat, point.lng, point.lat],
-      anchors: [site.anchor],
-    }
-  );
+  const point = isSpeck ? centreOf(extent) : interiorPoint(shape);
+  return pinAt(point, site, [point.lng, point.lat, point.lng, point.lat], [site.anchor]);
+}
+
+function pinAt(
+  point: Point,
+  { count, localId, status }: Gathered,
+  bounds: Bounds,
+  anchors: readonly string[]
+): Pin {
+  return { point, count, localId, status, bounds, anchors };
 }
 
 function cluster(pins: readonly Pin[], spacingDegrees: number): Pin[] {

@@ -4,7 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { LatLng, Region } from 'react-native-maps';
 import MapView, { Marker, Polygon, PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
 
-import { type MapPolygon, type MapViewProps, MAX_MAP_ZOOM } from '../services/mapView';
+import {
+  type MapMarker,
+  type MapPolygon,
+  type MapViewProps,
+  MAX_MAP_ZOOM,
+} from '../services/mapView';
 
 const ANCHORS = { centre: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
@@ -47,21 +52,30 @@ export function GoogleMapView(props: MapViewProps): ReactNode {
       {polygons.map((polygon) => (
         <Outline key={polygon.key} polygon={polygon} />
       ))}
-      {markers.map(({ key, point, label, face, anchor, onPress: onMarkerPress }) => (
-        <Marker
-          key={key}
-          coordinate={{ latitude: point.lat, longitude: point.lng }}
-          anchor={ANCHORS[anchor]}
-          accessibilityLabel={label}
-          tracksViewChanges={false}
-          onPress={() => (onMarkerPress ?? onPress)(point)}
-        >
-          {face}
-        </Marker>
+      {markers.map((marker) => (
+        <Pin key={marker.key} marker={marker} onPress={marker.onPress ?? onPress} />
       ))}
     </MapView>
   );
 }
+
+type PinProps = Readonly<{ marker: MapMarker; onPress: MapViewProps['onPress'] }>;
+
+/** Memoised, since every GPS fix renders the map. */
+const Pin = memo(function Pin({ marker, onPress }: PinProps): ReactNode {
+  const { point, label, face, anchor } = marker;
+  return (
+    <Marker
+      coordinate={{ latitude: point.lat, longitude: point.lng }}
+      anchor={ANCHORS[anchor]}
+      accessibilityLabel={label}
+      tracksViewChanges={false}
+      onPress={() => onPress(point)}
+    >
+      {face}
+    </Marker>
+  );
+});
 
 /** Not tappable: on iOS a polygon's own press carries no coordinates. */
 const Outline = memo(

@@ -25,13 +25,13 @@ export function parcelsOf(land: LandIndex, refs: readonly ElementRef[]): Parcel[
 /** Every way, past or present, to choose some of the same ground: the choice itself included. */
 export function onSameGround(land: LandIndex, refs: readonly ElementRef[]): ElementRef[] {
   const chosen = parcelsOf(land, refs);
-  const chosenKeys = new Set(chosen.map(elementKey));
+  const chosenSet = new Set(chosen);
   const irregular = chosen.filter(mayOverlapEnclosures);
   const parcels = land.all
     .filter(isParcel)
     .filter(
       (parcel) =>
-        chosenKeys.has(elementKey(parcel)) ||
+        chosenSet.has(parcel) ||
         (mayOverlapEnclosures(parcel) ? chosen : irregular).some((other) =>
           overlap(parcel.geometry, other.geometry)
         )

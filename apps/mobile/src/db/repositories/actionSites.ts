@@ -4,7 +4,7 @@ import type { Reader } from '../database';
 import { selectJson } from '../json';
 
 /** Actions that share a place. `localId` and `status` are those of any one of them. */
-type Gathered = Readonly<{ count: number; localId: string; status: ActionStatus }>;
+export type Gathered = Readonly<{ count: number; localId: string; status: ActionStatus }>;
 
 export type PointSite = Gathered & Readonly<{ bounds: Bounds }>;
 

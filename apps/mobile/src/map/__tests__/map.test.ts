@@ -7,7 +7,8 @@ import {
   indexLand,
   interiorPoint,
 } from '@xeira/domain';
-import { sumBy, uniqBy } from 'es-toolkit';
+import { polygonContains } from 'd3-polygon';
+import { range, sumBy, uniqBy } from 'es-toolkit';
 
 import { generateFarm } from '../../../../../dev/demo/farms';
 import { VINEYARD } from '../../../../../dev/demo/trades';
@@ -17,7 +18,7 @@ import { isAccurate, isFresh, strayDistanceM } from '../fixes';
 import { framed, isMuchCloser } from '../framing';
 import { ALL_LAYERS } from '../layers';
 import { outlinesIn } from '../outlines';
-import { pinsIn } from '../pins';
+import { pinsIn, withShapes } from '../pins';
 
 const small = indexLand(smallFarm().land);
 const ids = (elements) => elements.map(({ id }) => id);
@@ -36,9 +37,12 @@ describe('with 1,000 enclosures and 5,000 pins', () => {
     points: all
       .filter(({ lat }) => lat !== null)
       .map((site) => ({ ...site, bounds: around(site, 0) })),
-    anchors: all
-      .filter(({ lat }) => lat === null)
-      .map((site) => ({ ...site, anchor: elementKey(site.elementRefs[0]) })),
+    anchors: withShapes(
+      land,
+      all
+        .filter(({ lat }) => lat === null)
+        .map((site) => ({ ...site, anchor: elementKey(site.elementRefs[0]) }))
+    ),
   };
 
   test.each([50, 200, 500, 900, 1500, 20_000, 2_000_000])(
@@ -47,7 +51,7 @@ describe('with 1,000 enclosures and 5,000 pins', () => {
       const view = around(centreOf(whole), metres);
       for (const chosen of [[], land.present]) {
         const outlines = outlinesIn(land, { view, layers: ALL_LAYERS, chosen });
-        expect(outlines.length + pinsIn(land, sites, view).length).toBeLessThan(500);
+        expect(outlines.length + pinsIn(sites, view).length).toBeLessThan(500);
         expect(uniqBy(outlines, ({ key }) => key)).toHaveLength(outlines.length);
       }
     }
@@ -62,7 +66,18 @@ describe('with 1,000 enclosures and 5,000 pins', () => {
         ({ geometry }) => distanceToShapeM(interiorPoint(geometry), cover) > 0
       )
     ).toEqual([]);
-    expect(sumBy(pinsIn(land, sites, whole), ({ count }) => count)).toBe(5000);
+    expect(sumBy(pinsIn(sites, whole), ({ count }) => count)).toBe(5000);
+  });
+
+  test('zoomed out, patches paint little that is not in the holding', () => {
+    const outlines = outlinesIn(land, { view: whole, layers: ALL_LAYERS, chosen: [] });
+    const [west, south, east, north] = whole;
+    const steps = (from, to) => range(80).map((step) => from + ((to - from) * step) / 80);
+    const painted = steps(west, east)
+      .flatMap((lng) => steps(south, north).map((lat) => [lng, lat]))
+      .filter((point) => outlines.some(({ rings }) => polygonContains(rings[0], point)));
+    const astray = painted.filter(([lng, lat]) => elementsAt(land, { lat, lng }).length === 0);
+    expect(astray.length / painted.length).toBeLessThan(0.01);
   });
 
   test('close up, a parcel keeps its hole', () => {
@@ -78,7 +93,8 @@ describe('with 1,000 enclosures and 5,000 pins', () => {
 
 test('an action with no point is drawn inside its first element', () => {
   const view = framed(boundsOfChoice(small, [ref('u1')]));
-  const [pin] = pinsIn(small, { points: [], anchors: [{ anchor: 'unit:u1', count: 1 }] }, view);
+  const anchors = withShapes(small, [{ anchor: 'unit:u1', count: 1 }]);
+  const [pin] = pinsIn({ points: [], anchors }, view);
   expect(ids(parcelsNear(small, pin.point, 0))).toEqual(['e1']);
   expect([isMuchCloser(framed(pin.bounds), view), isMuchCloser(view, view)]).toEqual([true, false]);
 });
