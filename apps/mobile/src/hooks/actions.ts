@@ -50,8 +50,9 @@ export function useActionPrimer(): (action: Action) => void {
 export function useActionList(filter: ActionFilter): { actions?: Action[]; loadMore: () => void } {
   const { database } = useUser().workspace;
   const { holding } = useHolding();
+  const stored = useStoredOptions(['actions']);
   const { data, fetchNextPage } = useInfiniteQuery({
-    ...useStoredOptions(['actions']),
+    ...stored,
     queryKey: [holding.id, 'list', filter],
     queryFn: ({ pageParam: offset }) =>
       database.read((sql) =>
@@ -63,7 +64,9 @@ export function useActionList(filter: ActionFilter): { actions?: Action[]; loadM
     placeholderData: keepPreviousData,
   });
   const actions = useMemo(() => data?.pages.flat(), [data]);
-  return { actions, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+  // A covered list may measure as empty, and would go on asking until it had every action.
+  const loadMore = (): void => void (stored.enabled() && fetchNextPage({ cancelRefetch: false }));
+  return { actions, loadMore };
 }
 
 export function useActionCount(filter: ActionFilter): number | undefined {

@@ -2,6 +2,7 @@ import { DefaultTheme, type InitialState, NavigationContainer } from '@react-nav
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 
+import { useCatchUp } from '../hooks/useStored';
 import { ActionDetailScreen } from '../screens/detail/ActionDetailScreen';
 import { ElementDetailScreen } from '../screens/element/ElementDetailScreen';
 import { ActionFormScreen } from '../screens/form/ActionFormScreen';
@@ -49,6 +50,7 @@ function Container(
   props: Readonly<{ initialState?: InitialState; children: ReactNode }>
 ): ReactNode {
   const { scheme, ground, accent, ink, divider } = usePalette();
+  const catchUp = useCatchUp();
   const theme = useMemo(() => {
     const colors = {
       background: ground,
@@ -63,5 +65,12 @@ function Container(
       colors: { ...DefaultTheme.colors, ...colors },
     };
   }, [accent, divider, ground, ink, scheme]);
-  return <NavigationContainer {...props} theme={theme} documentTitle={{ enabled: false }} />;
+  return (
+    <NavigationContainer
+      {...props}
+      theme={theme}
+      onStateChange={catchUp}
+      documentTitle={{ enabled: false }}
+    />
+  );
 }
