@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -11,14 +10,10 @@ import { PreferencesProvider } from './src/hooks/PreferencesProvider';
 import { Root } from './src/navigation/Root';
 import { ErrorScreen } from './src/screens/ErrorScreen';
 import { type Services, ServicesContext } from './src/services/services';
-import { FONT_FILES } from './src/theme/fonts';
 
 void preventAutoHideAsync();
 
 export function App({ services }: Readonly<{ services: Services }>): ReactNode {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
-  if (!hasFonts && !fontError) return null;
-
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

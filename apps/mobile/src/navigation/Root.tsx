@@ -1,3 +1,4 @@
+import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 
@@ -9,22 +10,29 @@ import { describeReport } from '../i18n/sync';
 import { useWording } from '../i18n/wording';
 import { SignInScreen } from '../screens/SignInScreen';
 import { useServices } from '../services/services';
+import { FONT_FILES } from '../theme/fonts';
 import { HoldingStack, PickerStack } from './Stacks';
 
 /** Sign-in, then the holding picker, then one holding. */
 export function Root(): ReactNode {
   const session = useObservable(useServices().account.state, (state) => state.session);
-  const isKnown = session !== undefined;
-  useEffect(() => {
-    if (isKnown) hideSplash();
-  }, [isKnown]);
+  // Only the screens wait for the fonts, so that the database opens meanwhile.
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const whenReady = (screen: ReactNode): ReactNode =>
+    (hasFonts || fontError) && <FirstScreen>{screen}</FirstScreen>;
 
-  if (!session) return isKnown && <SignInScreen />;
+  if (session === undefined) return null;
+  if (session === null) return whenReady(<SignInScreen />);
   return (
     <UserProvider key={session.subject} session={session}>
-      <SignedIn />
+      {whenReady(<SignedIn />)}
     </UserProvider>
   );
+}
+
+function FirstScreen({ children }: Readonly<{ children: ReactNode }>): ReactNode {
+  useEffect(() => hideSplash(), []);
+  return children;
 }
 
 function SignedIn(): ReactNode {
