@@ -19,3 +19,7 @@ export function foldText(text: string): string {
 export function searchWords(query: string): string[] {
   return foldText(query).split(' ').filter(Boolean);
 }
+
+export function hasEveryWord(foldedText: string, words: readonly string[]): boolean {
+  return words.every((word) => foldedText.includes(word));
+}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useWording } from '../i18n/wording';
 import type { Sign } from '../theme/symbols';
 import { RADIUS, SPACE, usePalette } from '../theme/theme';
 import { Icon } from './Icon';
@@ -14,7 +14,7 @@ type Props = Sign &
 
 /** One slim row that leads somewhere, small enough to lie over the map. */
 export function Banner({ icon, tone, onDismiss, ...row }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const backgroundColor = usePalette()[`${tone}Tint`];
   return (
     <Row gap="xs" style={[styles.banner, { backgroundColor }]}>

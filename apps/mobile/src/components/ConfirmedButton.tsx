@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '../i18n/wording';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ type Props = ComponentProps<typeof Button> &
 
 /** A button for what cannot be undone: it asks first. */
 export function ConfirmedButton({ question, explanation, children, ...button }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [isAsking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
 

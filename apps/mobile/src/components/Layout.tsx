@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -6,17 +7,25 @@ import { SPACE } from '../theme/theme';
 type Props = ViewProps & Readonly<{ gap?: keyof typeof SPACE; grow?: boolean }>;
 
 export function Column({ gap, grow, style, ...rest }: Props): ReactNode {
-  return <View {...rest} style={[gap && { gap: SPACE[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gap && gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({
   gap = 's',
+  grow,
   wrap,
   style,
   ...rest
 }: Props & Readonly<{ wrap?: boolean }>): ReactNode {
-  return <Column {...rest} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[gaps[gap], grow && styles.grow, styles.row, wrap && styles.wrap, style]}
+    />
+  );
 }
+
+const gaps = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -1,7 +1,7 @@
 import { LIMITS } from '@xeira/domain';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWording } from '../i18n/wording';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -16,7 +16,7 @@ type Props = Readonly<{
 }>;
 
 export function NameSheet({ title, current = '', hintFor, onSave, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const [name, setName] = useState(current);
   const isTooLong = name.length > LIMITS.labelLength;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWording } from '../i18n/wording';
 import { SPACE, themedStyles } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -15,7 +15,7 @@ type Props = Children &
 
 export function Screen({ title, subtitle, onBack, tools, children }: Props): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top }]}>

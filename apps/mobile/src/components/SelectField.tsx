@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import SelectDropdown from 'react-native-select-dropdown';
 
+import { useWording } from '../i18n/wording';
 import { RADIUS, SPACE, TARGET, themedStyles } from '../theme/theme';
 import { FieldFrame, type FieldProps, useBoxStyle } from './FieldFrame';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ type Props = FieldProps &
 export function SelectField({ options, value, onChange, ...frame }: Props): ReactNode {
   const styles = useStyles();
   const boxStyle = useBoxStyle(frame);
-  const { t } = useTranslation();
+  const { t } = useWording();
   // The library keeps a selection of its own, which goes stale when the form sets the value.
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? t('common.choose');

@@ -1,9 +1,9 @@
 import { BottomSheet, BottomSheetView } from '@expo/ui/community/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useWording } from '../i18n/wording';
 import { RADIUS, SPACE, themedStyles } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -35,7 +35,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 }
 
 export function SheetTitle({ title, onClose }: Omit<Props, 'children'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Row>
       <Column grow>

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useWording } from '../i18n/wording';
 import { TYPE } from '../theme/fonts';
 import { SPACE, themedStyles, usePalette } from '../theme/theme';
 import { FieldFrame, type FieldProps, useBoxStyle } from './FieldFrame';
@@ -27,7 +27,7 @@ export function TextField({ label, required, hint, error, unit, ...input }: Prop
 type SearchProps = Readonly<{ label: string; value: string; onChange: (text: string) => void }>;
 
 export function SearchField({ label, value, onChange }: SearchProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <InputBox
       aria-label={label}

@@ -1,10 +1,11 @@
 import type { Language } from '@xeira/domain';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
-import { createTranslator, preferredLanguage } from '../i18n';
+import { createTranslator, preferredLanguage, remembering } from '../i18n';
+import { WordingContext } from '../i18n/wording';
 import { createRequiredContext } from '../lib/requiredContext';
 import { readStoredJson } from '../lib/storedJson';
 import { ALL_LAYERS, type ShownLayers } from '../map/layers';
@@ -51,7 +52,10 @@ export function PreferencesProvider({ children }: Readonly<{ children: ReactNode
     }),
     [chosen, deviceLanguages, keyValues, system]
   );
-  const translator = useMemo(() => createTranslator(value.language), [value.language]);
+  const { language } = value;
+  const i18n = useMemo(() => createTranslator(language), [language]);
+  const { t } = useTranslation(undefined, { i18n });
+  const wording = useMemo(() => ({ t: remembering(t), language }), [t, language]);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = value.theme === 'system' ? systemScheme : value.theme;
 
@@ -60,7 +64,7 @@ export function PreferencesProvider({ children }: Readonly<{ children: ReactNode
     <PreferencesContext value={value}>
       <PaletteContext value={PALETTES[scheme]}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <I18nextProvider i18n={translator}>{children}</I18nextProvider>
+        <WordingContext value={wording}>{children}</WordingContext>
       </PaletteContext>
     </PreferencesContext>
   );

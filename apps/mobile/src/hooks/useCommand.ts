@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/Toast';
+import { useWording } from '../i18n/wording';
 import { CloudError } from '../services/cloud';
 import { useServices } from '../services/services';
 import { outcomeOf } from '../sync/run';
@@ -16,7 +16,7 @@ export type Command<Input> = Readonly<{
 /** Something the user sets going. It runs once however often it is tapped, and a failure is shown. */
 export function useCommand<Input = void>(work: (input: Input) => Promise<unknown>): Command<Input> {
   const { system } = useServices();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const toast = useToast();
   // Two taps can come before the next render.
   const isRunning = useRef(false);

@@ -120,7 +120,6 @@ export const es: typeof gl = {
       crop: 'Cultivo',
       unit: 'Unidad de producción',
     },
-    enclosureTitle: 'Recinto {{polygon}}-{{parcel}}-{{enclosure}}',
     enclosures_one: '1 recinto',
     enclosures_other: '{{count}} recintos',
     andMore: '{{titles}} y {{more}} más',

@@ -117,7 +117,6 @@ export const gl = {
       crop: 'Cultivo',
       unit: 'Unidade de produción',
     },
-    enclosureTitle: 'Recinto {{polygon}}-{{parcel}}-{{enclosure}}',
     enclosures_one: '1 recinto',
     enclosures_other: '{{count}} recintos',
     andMore: '{{titles}} e {{more}} máis',

@@ -1,7 +1,8 @@
 import 'intl-pluralrules';
 
 import { type Language, LANGUAGES } from '@xeira/domain';
-import { createInstance, type i18n } from 'i18next';
+import { memoize } from 'es-toolkit';
+import { createInstance, type i18n, type TFunction } from 'i18next';
 
 import { es } from './es';
 import { gl } from './gl';
@@ -32,4 +33,12 @@ export function createTranslator(language: Language): i18n {
     interpolation: { escapeValue: false },
   });
   return translator;
+}
+
+/** Looks a fixed phrase up only once. A list or a record book asks for the same few on every row. */
+export function remembering(t: TFunction): TFunction {
+  const translate = t as (key: string, options?: object) => string;
+  const fixed = memoize((key: string) => translate(key));
+  return ((key: string, options?: object) =>
+    options ? translate(key, options) : fixed(key)) as TFunction;
 }

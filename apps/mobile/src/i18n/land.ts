@@ -17,7 +17,7 @@ export function elementTitle({ t }: Wording, { land, names }: NamedLand, ref: El
   if (!element) return t('land.unknown');
   if (element.kind !== 'enclosure') return officialReference(element);
   const { polygon, parcel, enclosure } = element;
-  return t('land.enclosureTitle', { polygon, parcel, enclosure });
+  return `${t('land.kind.enclosure')} ${polygon}-${parcel}-${enclosure}`;
 }
 
 /** What an inspector would look it up by. */

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { useWording } from '../i18n/wording';
 import { ActionListScreen } from '../screens/list/ActionListScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import type { TabRoutes } from '../screens/routes';
@@ -28,7 +28,7 @@ const BAR_HEIGHT = 66;
 export function Tabs(): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator

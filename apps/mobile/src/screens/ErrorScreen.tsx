@@ -1,14 +1,14 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen, ScreenBody, ScreenFooter } from '../components/Screen';
+import { useWording } from '../i18n/wording';
 
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   useEffect(() => hideSplash(), []);
   return (
     <Screen>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import icon from '../../assets/icon.png';
@@ -7,6 +6,7 @@ import { IconDisc } from '../components/IconDisc';
 import { Column, Row } from '../components/Layout';
 import { Screen, ScreenBody, ScreenFooter } from '../components/Screen';
 import { Text } from '../components/Text';
+import { useWording } from '../i18n/wording';
 import { RADIUS, SPACE } from '../theme/theme';
 import { LanguageChoice } from './shared/LanguageChoice';
 import { SignInButton } from './shared/SignInButton';
@@ -18,7 +18,7 @@ const PROMISES = [
 ] as const;
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen>
       <ScreenBody>

@@ -1,6 +1,5 @@
 import { type Action, contentOf, isEditable } from '@xeira/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { deleteAction } from '../../application/deleteAction';
 import { typeOf } from '../../application/loadReference';
@@ -15,13 +14,14 @@ import { useIsBeingEdited } from '../../hooks/forms';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import { useHoldingNavigation } from '../routes';
 import { Recap } from '../shared/Recap';
 
 type Props = Readonly<{ action: Action }>;
 
 export function DetailFooter({ action }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useHoldingNavigation();
   const { workspace } = useUser();
   const hasType = typeOf(useHolding(), action.typeCode) !== undefined;
@@ -75,7 +75,7 @@ export function DetailFooter({ action }: Props): ReactNode {
 
 /** What else can be done with a draft. */
 export function DraftTools({ action }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useHoldingNavigation();
   const toast = useToast();
   const { workspace } = useUser();
@@ -104,7 +104,7 @@ export function DraftTools({ action }: Props): ReactNode {
 }
 
 function DuplicateButton({ action: { localId } }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useHoldingNavigation();
   return (
     <Button

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { finaliseAction, saveDraft } from '../../application/saveAction';
@@ -9,12 +8,13 @@ import { ScreenFooter } from '../../components/Screen';
 import { useActionPrimer } from '../../hooks/actions';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import { Recap } from '../shared/Recap';
 import { useFilledForm } from './filledForm';
 import { useForm } from './FormProvider';
 
 export function FormFooter({ onRefused }: Readonly<{ onRefused: () => void }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { workspace } = useUser();
   const { form, showProblems, finish } = useForm();
   const prime = useActionPrimer();

@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { OpenedForm } from '../../application/form/openForm';
 import { useToast } from '../../components/Toast';
@@ -8,6 +7,7 @@ import type { ActionForm } from '../../db/types';
 import { useFormKeeper } from '../../hooks/forms';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useFixes } from '../../hooks/location';
+import { useWording } from '../../i18n/wording';
 import { createRequiredContext } from '../../lib/requiredContext';
 import { isAccurate, landUnderfoot } from '../../map/fixes';
 import type { Fix } from '../../services/location';
@@ -36,7 +36,7 @@ export { useForm };
 type Props = Readonly<{ opened: OpenedForm; showProblems: boolean; children: ReactNode }>;
 
 export function FormProvider({ opened, showProblems, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const toast = useToast();
   const navigation = useHoldingNavigation();
   const { land } = useHolding();

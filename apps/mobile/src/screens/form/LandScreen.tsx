@@ -1,6 +1,5 @@
 import { LIMITS } from '@xeira/domain';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findGroup, saveGroup } from '../../application/labelLand';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import { type FormScreenProps, useFormNavigation } from '../routes';
 import { ElementRow } from '../shared/ElementRow';
 import { LandBrowser } from '../shared/LandBrowser';
@@ -19,7 +19,7 @@ import { Groups } from './Groups';
 import { useLandChoice } from './useLandChoice';
 
 export function LandScreen({ navigation }: FormScreenProps<'Land'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { includes, toggle } = useLandChoice();
   return (
     <Screen
@@ -49,7 +49,7 @@ export function LandScreen({ navigation }: FormScreenProps<'Land'>): ReactNode {
 }
 
 export function LandFooter(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useFormNavigation();
   const { workspace } = useUser();
   const { holding, groups } = useHolding();

@@ -1,10 +1,10 @@
 import type { Point } from '@xeira/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { useHolding } from '../../hooks/HoldingProvider';
+import { useWording } from '../../i18n/wording';
 import { nearestParcel } from '../../map/atlas';
 import { ALL_LAYERS } from '../../map/layers';
 import type { MapMarker } from '../../services/mapView';
@@ -19,7 +19,7 @@ import { useLandChoice } from './useLandChoice';
 const PARCEL_LAYERS = { ...ALL_LAYERS, unit: false };
 
 export function LandMapScreen({ navigation }: FormScreenProps<'LandMap'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { land } = useHolding();
   const { toggle } = useLandChoice();
   return (
@@ -35,7 +35,7 @@ export function LandMapScreen({ navigation }: FormScreenProps<'LandMap'>): React
 }
 
 export function PinMapScreen({ navigation }: FormScreenProps<'PinMap'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { land } = useHolding();
   const { change } = useForm();
   const { refs, replace } = useLandChoice();
@@ -61,7 +61,7 @@ export function PinMapScreen({ navigation }: FormScreenProps<'PinMap'>): ReactNo
 
 /** The form's land and point, on the map. */
 function FormMap({ onPress }: Readonly<{ onPress: (point: Point) => void }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { elementRefs, point } = useForm().form;
   const viewport = useViewport(elementRefs);
   const face = <PinFace colour={PIN_COLOURS.placed} icon="circle-medium" />;

@@ -1,7 +1,6 @@
-import { foldText, searchWords } from '@xeira/domain';
+import { foldText, hasEveryWord, searchWords } from '@xeira/domain';
 import { sortBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -18,6 +17,7 @@ import { useSwitchHolding } from '../../hooks/HoldingProvider';
 import { useHoldingDownload, useHoldings } from '../../hooks/holdings';
 import { useSyncOutcome } from '../../hooks/sync';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import { SPACE } from '../../theme/theme';
 import type { PickerScreenProps } from '../routes';
 import { SyncNotice } from '../shared/SyncNotice';
@@ -25,7 +25,7 @@ import { HoldingCard } from './HoldingCard';
 import { NoHoldings } from './NoHoldings';
 
 export function HoldingPickerScreen({ navigation }: PickerScreenProps<'Holdings'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { session } = useUser();
   const isOffline = useSyncOutcome() === 'offline';
   const holdings = useHoldings()?.filter((holding) => !isOffline || holding.lastDownloadedAt);
@@ -54,7 +54,7 @@ export function HoldingPickerScreen({ navigation }: PickerScreenProps<'Holdings'
 type Props = Readonly<{ holdings: readonly StoredHolding[]; canDownload: boolean }>;
 
 function Holdings({ holdings, canDownload }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const toast = useToast();
   const switchHolding = useSwitchHolding();
   const [query, setQuery] = useState('');
@@ -71,10 +71,8 @@ function Holdings({ holdings, canDownload }: Props): ReactNode {
 
   const words = searchWords(query);
   const shown = sortBy(holdings, [({ name }) => foldText(name)]).filter(
-    ({ name, registryCode, municipality }) => {
-      const text = foldText(`${name} ${registryCode} ${municipality}`);
-      return words.every((word) => text.includes(word));
-    }
+    ({ name, registryCode, municipality }) =>
+      hasEveryWord(foldText(`${name} ${registryCode} ${municipality}`), words)
   );
   const hasSeveral = holdings.length > 1;
 
@@ -88,6 +86,7 @@ function Holdings({ holdings, canDownload }: Props): ReactNode {
       </Column>
       <CardList
         data={shown}
+        selection={query}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HoldingCard holding={item} onPress={() => choose(item)} />}
         ListEmptyComponent={<EmptyState icon="magnify" title={t('holdings.noMatch')} />}

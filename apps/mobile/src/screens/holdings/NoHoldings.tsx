@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenBody } from '../../components/Screen';
 import { useIsSyncing, useSyncOutcome } from '../../hooks/sync';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import { SyncNotice } from '../shared/SyncNotice';
 
 /** An empty list means "you have none" only when the registry has said so. */
 export function NoHoldings(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { engine } = useUser().workspace;
   const outcome = useSyncOutcome();
   const isSyncing = useIsSyncing();

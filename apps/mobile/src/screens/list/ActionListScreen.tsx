@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { SearchField } from '../../components/TextField';
+import { useWording } from '../../i18n/wording';
 import { CONCERN_SIGNS } from '../../theme/symbols';
 import { SPACE } from '../../theme/theme';
 import type { TabScreenProps } from '../routes';
@@ -20,7 +20,7 @@ import { FilterSheet } from './FilterSheet';
 import { type Facet, FACETS, type ListFilters, useListFilters } from './useListFilters';
 
 export function ActionListScreen({ navigation, route }: TabScreenProps<'Actions'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const filters = useListFilters(route.params?.element);
   const { choices, choose, facets, descriptions } = filters;
   const [sheet, setSheet] = useState<Exclude<Facet, 'land'> | 'export' | null>(null);
@@ -83,7 +83,7 @@ export function ActionListScreen({ navigation, route }: TabScreenProps<'Actions'
 }
 
 function NeedsAttention({ concerns, choices, choose }: ListFilters): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Column gap="s" style={styles.attention}>
       <UnfinishedFormNotice />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { FieldMessage } from '../../components/FieldFrame';
@@ -7,14 +6,14 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useActionCount } from '../../hooks/actions';
 import { useExport } from '../../hooks/useExport';
-import { joinParts } from '../../i18n/wording';
+import { joinParts, useWording } from '../../i18n/wording';
 import { MAX_PRINTED_ACTIONS } from '../../recordBook/printable';
 import type { ListFilters } from './useListFilters';
 
 type Props = Pick<ListFilters, 'filter' | 'descriptions'> & Readonly<{ onClose: () => void }>;
 
 export function ExportSheet({ filter, descriptions, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const count = useActionCount(filter);
   const { run, input: format } = useExport(filter, descriptions);
   if (count === undefined) return null;

@@ -1,15 +1,15 @@
 import { type ElementRef, refOf } from '@xeira/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Screen, ScreenFooter } from '../../components/Screen';
+import { useWording } from '../../i18n/wording';
 import type { HoldingScreenProps } from '../routes';
 import { ElementRow } from '../shared/ElementRow';
 import { LandBrowser } from '../shared/LandBrowser';
 
 export function LandFilterScreen({ navigation }: HoldingScreenProps<'LandFilter'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const filterBy = (element?: ElementRef): void =>
     navigation.popTo('Tabs', { screen: 'Actions', params: { element } });
   return (

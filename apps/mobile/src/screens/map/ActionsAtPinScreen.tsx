@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
+import { useWording } from '../../i18n/wording';
 import type { HoldingScreenProps } from '../routes';
 import { ActionList } from '../shared/ActionList';
 
@@ -9,7 +9,7 @@ export function ActionsAtPinScreen({
   navigation,
   route,
 }: HoldingScreenProps<'ActionsAtPin'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen title={t('map.actionsHere')} onBack={() => navigation.goBack()}>
       <ActionList filter={route.params} />

@@ -1,6 +1,5 @@
 import { ACTION_STATUSES } from '@xeira/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { SheetTitle } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { usePreferences } from '../../hooks/PreferencesProvider';
+import { useWording } from '../../i18n/wording';
 import { type Layer, LAYERS } from '../../map/layers';
 import { PIN_COLOURS, SHAPE_STYLES } from '../../theme/mapColours';
 import { STATUS_SIGNS } from '../../theme/symbols';
@@ -21,7 +21,7 @@ const DISMISSING_DRAG = 70;
 /** The layer switches and their legend. It leaves the map in view, so each change shows at once. */
 export function LayerSheet({ onClose }: Readonly<{ onClose: () => void }>): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { layers, prefer } = usePreferences();
 
   const drop = useSharedValue(0);

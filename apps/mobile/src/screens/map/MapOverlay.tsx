@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -7,6 +6,7 @@ import { Column, Row } from '../../components/Layout';
 import { Tag } from '../../components/Tag';
 import { useObservable } from '../../hooks/useObservable';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import { PIN_COLOURS } from '../../theme/mapColours';
 import { SPACE } from '../../theme/theme';
 import { LocationNotice } from '../shared/LocationNotice';
@@ -38,7 +38,7 @@ export function MapNotices(): ReactNode {
 }
 
 function TileProgress(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const percent = useObservable(
     useUser().tiles.status,
     ({ progress }) => progress && Math.floor((100 * progress.done) / progress.total)

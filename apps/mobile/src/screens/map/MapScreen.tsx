@@ -1,11 +1,11 @@
 import { type Bounds, centreOf, type ElementRef, type Point, refOf } from '@xeira/domain';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { givesFixes, useLocationAccess } from '../../hooks/location';
 import { usePreferences } from '../../hooks/PreferencesProvider';
+import { useWording } from '../../i18n/wording';
 import { atlasOf, boundsOfChoice, elementsAt, nearestParcel } from '../../map/atlas';
 import { landUnderfoot } from '../../map/fixes';
 import { framed } from '../../map/framing';
@@ -23,7 +23,7 @@ import { useWhereabouts } from './useWhereabouts';
 const NOTHING: readonly ElementRef[] = [];
 
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { land } = useHolding();
   const { layers } = usePreferences();
   const hasGps = givesFixes(useLocationAccess());

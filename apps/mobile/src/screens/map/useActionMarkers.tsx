@@ -1,8 +1,8 @@
 import { type Bounds, widened } from '@xeira/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePins } from '../../hooks/actions';
+import { useWording } from '../../i18n/wording';
 import { framed, isMuchCloser } from '../../map/framing';
 import type { Pin } from '../../map/pins';
 import type { MapMarker } from '../../services/mapView';
@@ -13,7 +13,7 @@ import { ClusterFace, PinFace } from './markers';
 
 /** A pin opens its action. A cluster zooms in, or lists its actions when that would not part them. */
 export function useActionMarkers(view: Bounds, zoomTo: (bounds: Bounds) => void): MapMarker[] {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useHoldingNavigation();
   const pins = usePins(view);
 

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { around, type Bounds } from '@xeira/domain';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/Toast';
 import { useFixes } from '../../hooks/location';
+import { useWording } from '../../i18n/wording';
 import { isFresh } from '../../map/fixes';
 import type { Fix } from '../../services/location';
 import { useServices } from '../../services/services';
@@ -21,7 +21,7 @@ const SURROUNDINGS_M = 80;
 
 export function useWhereabouts(zoomTo: (bounds: Bounds) => void): Whereabouts {
   const { system } = useServices();
-  const { t } = useTranslation();
+  const { t } = useWording();
   const toast = useToast();
   const [latest, setLatest] = useState<Fix | null>(null);
   const isCentringDue = useRef(false);

@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { Choice } from '../../components/Choice';
@@ -12,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useHolding, useSwitchHolding } from '../../hooks/HoldingProvider';
 import { usePreferences } from '../../hooks/PreferencesProvider';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import type { PickerScreenProps } from '../routes';
 import { LanguageChoice } from '../shared/LanguageChoice';
 import { TabScreen } from '../shared/TabScreen';
@@ -21,7 +21,7 @@ import { TileCacheCard } from './TileCacheCard';
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function SettingsTab(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const open = useHolding();
   const switchHolding = useSwitchHolding();
   return (
@@ -40,7 +40,7 @@ export function SettingsTab(): ReactNode {
 
 /** Reached from the holding picker, so that someone with no holding can still sign out. */
 export function SettingsScreen({ navigation }: PickerScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   return (
     <Screen title={t('settings.title')} onBack={() => navigation.goBack()}>
       <Settings tileCache={<TileCacheCard />} />
@@ -52,7 +52,7 @@ function Settings({
   tileCache,
   children,
 }: Readonly<{ tileCache: ReactNode; children?: ReactNode }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { session } = useUser();
   const { theme, prefer } = usePreferences();
   return (

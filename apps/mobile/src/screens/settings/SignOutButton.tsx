@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasAny, signOut } from '../../application/signOut';
 import { ConfirmedButton } from '../../components/ConfirmedButton';
@@ -7,11 +6,11 @@ import { Notice } from '../../components/Notice';
 import { useUnsentWork } from '../../hooks/sync';
 import { useCommand } from '../../hooks/useCommand';
 import { useUser } from '../../hooks/UserProvider';
-import { joinParts } from '../../i18n/wording';
+import { joinParts, useWording } from '../../i18n/wording';
 import { useServices } from '../../services/services';
 
 export function SignOutButton(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const services = useServices();
   const { workspace, tiles } = useUser();
   const unsent = useUnsentWork();

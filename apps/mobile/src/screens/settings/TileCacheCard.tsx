@@ -1,7 +1,6 @@
 import { formatNumber } from '@xeira/domain';
 import { identity } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,13 +12,14 @@ import type { OpenHolding } from '../../hooks/HoldingProvider';
 import { useCommand } from '../../hooks/useCommand';
 import { useObservable } from '../../hooks/useObservable';
 import { useUser } from '../../hooks/UserProvider';
+import { useWording } from '../../i18n/wording';
 import { useServices } from '../../services/services';
 import { TILE_BUDGET_BYTES } from '../../tiles/cache';
 
 const toMegabytes = (bytes: number): string => formatNumber(Math.ceil(bytes / 100_000) / 10);
 
 export function TileCacheCard({ open }: Readonly<{ open?: OpenHolding }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const { tileUrl } = useServices();
   const { tiles } = useUser();
   const { bytes, progress, obstacle } = useObservable(tiles.status, identity);

@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import type { Action } from '@xeira/domain';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { mixName } from '../../application/form/memory';
 import { CardList } from '../../components/CardList';
@@ -18,14 +17,10 @@ type Props = Readonly<{ filter: ActionFilter; header?: ReactElement; empty?: Rea
 /** The open holding's actions that match a filter, newest first, a page at a time. */
 export function ActionList({ filter, header, empty }: Props): ReactNode {
   const { actions, loadMore } = useActionList(filter);
-  const list = useRef<FlashListRef<Action>>(null);
-  const filterKey = JSON.stringify(filter);
-  useEffect(() => list.current?.scrollToTop(), [filterKey]);
-
   return (
     <CardList
-      ref={list}
       data={actions}
+      selection={JSON.stringify(filter)}
       keyExtractor={keyOf}
       renderItem={renderAction}
       onEndReached={loadMore}

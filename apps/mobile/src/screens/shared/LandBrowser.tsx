@@ -1,4 +1,11 @@
-import { cropName, type ElementKind, foldText, type LandElement, searchWords } from '@xeira/domain';
+import {
+  cropName,
+  type ElementKind,
+  foldText,
+  hasEveryWord,
+  type LandElement,
+  searchWords,
+} from '@xeira/domain';
 import { once, uniq } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -41,7 +48,7 @@ export function LandBrowser({ renderElement, renderHeader }: Props): ReactNode {
   }, [open, wording]);
 
   const words = searchWords(query);
-  const hasWords = (folded = ''): boolean => words.every((word) => folded.includes(word));
+  const hasWords = (folded = ''): boolean => hasEveryWord(folded, words);
   const shown = elements.filter((element, index) =>
     words.length > 0 ? hasWords(searchTexts()[index]) : element.kind === kind
   );
@@ -68,7 +75,7 @@ export function LandBrowser({ renderElement, renderHeader }: Props): ReactNode {
         </ChipStrip>
       </Column>
       <CardList
-        key={words.length > 0 ? 'search' : kind}
+        selection={`${kind} ${query}`}
         data={shown}
         renderItem={({ item }) => renderElement(item)}
         ListHeaderComponent={renderHeader?.((text) => hasWords(foldText(text)))}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useWording } from '../../i18n/wording';
 import { useHoldingNavigation } from '../routes';
 
 /** Stands in a screen's place while its action is being read, or once that is gone. */
 export function MissingAction({ isGone }: Readonly<{ isGone: boolean }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useHoldingNavigation();
   if (!isGone) return null;
   return (

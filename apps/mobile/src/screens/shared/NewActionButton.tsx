@@ -1,10 +1,10 @@
 import type { ElementRef } from '@xeira/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
+import { useWording } from '../../i18n/wording';
 import { SPACE } from '../../theme/theme';
 import { useHoldingNavigation } from '../routes';
 
@@ -16,7 +16,7 @@ type Props = Readonly<{
 }>;
 
 export function NewActionButton({ suggestLand, children }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useHoldingNavigation();
 
   function start(): void {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
 import { useSyncOutcome } from '../../hooks/sync';
+import { useWording } from '../../i18n/wording';
 import { SignInButton } from './SignInButton';
 
 /** Why the last sync did not go through, if it did not. */
 export function SyncNotice({ offlineText }: Readonly<{ offlineText?: string }>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const outcome = useSyncOutcome();
   if (outcome === null || outcome === 'done') return null;
 

@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -10,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useHolding } from '../../hooks/HoldingProvider';
 import { useHoldings } from '../../hooks/holdings';
 import { useIsSyncing, useSyncOutcome } from '../../hooks/sync';
+import { useWording } from '../../i18n/wording';
 import type { SyncOutcome } from '../../sync/run';
 import { type Sign, SYNC_SIGNS } from '../../theme/symbols';
 import { RADIUS, SPACE, usePalette } from '../../theme/theme';
@@ -37,7 +37,7 @@ export function TabScreen({ title, tools, children }: Props): ReactNode {
 }
 
 function SyncBadge(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useWording();
   const navigation = useHoldingNavigation();
   const palette = usePalette();
   const isSyncing = useIsSyncing();
