@@ -5,14 +5,7 @@ import type { MapMarker, MapPolygon, MapViewProps } from '@xeira/mobile/src/serv
 import { MARKER_SIZE, MAX_MAP_ZOOM } from '@xeira/mobile/src/services/mapView';
 import * as Leaflet from 'leaflet';
 import type { CSSProperties, ReactNode } from 'react';
-import {
-  memo,
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import { StoredTiles } from './storedTiles';
@@ -104,9 +97,7 @@ function draw({ rings, stroke, strokeWidth, fill }: MapPolygon): Leaflet.Polygon
   );
 }
 
-type MarkerProps = Readonly<{ map: Leaflet.Map; marker: MapMarker }>;
-
-const Marker = memo(function Marker({ map, marker }: MarkerProps): ReactNode {
+function Marker({ map, marker }: Readonly<{ map: Leaflet.Map; marker: MapMarker }>): ReactNode {
   const { point, label, anchor, face, onPress } = marker;
   const [html] = useState(() => document.createElement('div'));
   const press = useEffectEvent(() => onPress?.());
@@ -131,7 +122,7 @@ const Marker = memo(function Marker({ map, marker }: MarkerProps): ReactNode {
   }, [anchor, html, interactive, label, map, point.lat, point.lng]);
 
   return createPortal(face, html);
-});
+}
 
 const MAP_OPTIONS: Leaflet.MapOptions = {
   attributionControl: false,
