@@ -14,8 +14,8 @@ export function openEmulatedFirebase(
 ): Firebase {
   const firebase = openFirebase({ projectId: PROJECT_ID, apiKey: 'demo' }, persistence, name);
   connectAuthEmulator(firebase.auth, urlOf(site, 'auth'), { disableWarnings: true });
-  connectFirestoreEmulator(firebase.firestore, site.host, portOf(site, 'firestore'));
-  lite.connectFirestoreEmulator(firebase.writer, site.host, portOf(site, 'firestore'));
+  connectFirestoreEmulator(firebase.streaming, site.host, portOf(site, 'firestore'));
+  lite.connectFirestoreEmulator(firebase.direct, site.host, portOf(site, 'firestore'));
   connectFunctionsEmulator(firebase.functions, site.host, portOf(site, 'functions'));
   return firebase;
 }

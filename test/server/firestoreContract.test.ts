@@ -38,7 +38,6 @@ describe.each([
     where: [
       ['holdingId', '==', 'h1'],
       ['registry.sequence', '>', sequence],
-      ['registry.sequence', '<=', 9],
     ],
   });
 
@@ -76,19 +75,21 @@ describe.each([
     expect(await cloud.read(at('none'))).toBeUndefined();
   });
 
-  test("a query finds one holding's stretch of the feed, and a list one collection", async () => {
-    await Promise.all([
-      register('a', 1),
-      register('b', 2),
-      register('c', 10),
-      register('d', 2, 'h2'),
-    ]);
+  test("a query finds the rest of one holding's feed, and a list one collection", async () => {
+    await Promise.all([register('a', 1), register('b', 2), register('d', 2, 'h2')]);
     await put(at('e'), { holdingId: 'h1', request: request('c1') });
     await put(`${paths.land('h1')}/0`, { json: '' });
     expect(await cloud.query(feedAfter(1))).toEqual([
       { id: 'b', data: { holdingId: 'h1', registry: { sequence: 2 } } },
     ]);
     expect(await documents.list(paths.holdings)).toEqual([{ id: 'h1', data: { role: 'holder' } }]);
+  });
+
+  test('a page has the first that match, in rising order', async () => {
+    await Promise.all([register('a', 10), register('b', 9), register('c', 2), register('d', 1)]);
+    const wanted = { ...feedAfter(1), risingBy: 'registry.sequence', limit: 2 };
+    expect((await cloud.page(wanted)).map(({ id }) => id)).toEqual(['c', 'b']);
+    await expect(expired.page(wanted)).rejects.toMatchObject(denied);
   });
 
   test('a watch reports what matches, then only what changes', async () => {

@@ -113,6 +113,8 @@ export function createPhone(name, server, network) {
         call: onNetwork(cloud.call),
         read: onNetwork(cloud.read),
         query: onNetwork(cloud.query),
+        // Any page may be cut short, so here every one is.
+        page: onNetwork((wanted) => cloud.page({ ...wanted, limit: 2 })),
         write: onNetwork(cloud.write),
       }),
       connectivity: {

@@ -1,10 +1,11 @@
 import { CloudError } from '@xeira/mobile/src/services/cloud';
+import { sortBy } from 'es-toolkit';
 import { get } from 'es-toolkit/compat';
 
 export const overTheWire = (value) =>
   value === undefined ? value : JSON.parse(JSON.stringify(value));
 
-const TESTS = { '==': (a, b) => a === b, '>': (a, b) => a > b, '<=': (a, b) => a <= b };
+const TESTS = { '==': (a, b) => a === b, '>': (a, b) => a > b };
 
 /**
  * Firestore in memory, as the server and the phone see it. The contract suite holds it and the
@@ -76,6 +77,10 @@ export function createMemoryFirestore() {
       async query(query) {
         allow(query.collection);
         return billed(matching(query));
+      },
+      async page({ risingBy, limit, ...query }) {
+        allow(query.collection);
+        return billed(sortBy(matching(query), [({ data }) => get(data, risingBy)]).slice(0, limit));
       },
       watch(query, onChanged) {
         const notify = (paths?) => {

@@ -25,8 +25,10 @@ export function isCloudError(error: unknown, ...failures: CloudFailure[]): error
 
 export type CloudQuery = Readonly<{
   collection: string;
-  where?: readonly (readonly [field: string, test: '==' | '>' | '<=', value: string | number])[];
+  where?: readonly (readonly [field: string, test: '==' | '>', value: string | number])[];
 }>;
+
+export type CloudPage = CloudQuery & Readonly<{ risingBy: string; limit: number }>;
 
 /** Replaces the given top-level fields and keeps the rest, or deletes the document if null. */
 export type CloudWrite = Readonly<{ path: string; fields: object | null }>;
@@ -38,7 +40,10 @@ export type Cloud = Readonly<{
     input: Calls[Name]['input']
   ) => Promise<Calls[Name]['output']>;
   read: <Data>(path: string) => Promise<Data | undefined>;
+  /** Every document that matches. */
   query: <Data>(query: CloudQuery) => Promise<Identified<Data>[]>;
+  /** The first that match, much faster. It skips none, but a short page need not be the last. */
+  page: <Data>(page: CloudPage) => Promise<Identified<Data>[]>;
   /** Reports documents as they come to match or change, until the returned function is called. */
   watch: <Data>(
     query: CloudQuery,

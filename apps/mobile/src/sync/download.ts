@@ -1,4 +1,4 @@
-import type { ActionType, ActionTypesDocument, LandPart, Pulled } from '@xeira/domain';
+import type { ActionType, ActionTypesDocument, Land, LandPart, Pulled } from '@xeira/domain';
 import { unpackLand } from '@xeira/domain';
 import { chunk } from 'es-toolkit';
 
@@ -10,13 +10,16 @@ import {
   replaceLand,
 } from '../db/repositories/reference';
 import type { StoredAction } from '../db/types';
-import { type CloudError, isCloudError } from '../services/cloud';
+import { CloudError, isCloudError } from '../services/cloud';
 import { readFeed } from './feed';
 import { downloadLabels } from './labels';
 import type { Link } from './link';
 import { withoutAccess } from './merge';
 
 const HOLDINGS_AT_ONCE = 3;
+
+/** More than one Firestore commit can hold. */
+const MAX_LAND_PARTS = 20;
 
 /** Unsent work stops, as an error, where access is withdrawn, and goes on where it is back. */
 export async function downloadHoldingList({ cloud, database }: Link): Promise<void> {
@@ -79,21 +82,15 @@ async function downloadRegistryData(link: Link, holdingId: string): Promise<void
   } while (pulled.hasMore);
 }
 
-async function downloadReference(
-  { cloud, database, paths }: Link,
-  holdingId: string,
-  latest: Pulled
-): Promise<void> {
+async function downloadReference(link: Link, holdingId: string, latest: Pulled): Promise<void> {
+  const { cloud, database, paths } = link;
   const known = await database.read((sql) => readReferenceVersions(sql, holdingId));
-  const [parts, types] = await Promise.all([
-    known.landVersion === latest.landVersion
-      ? []
-      : cloud.query<LandPart>({ collection: paths.land(holdingId) }),
+  const [land, types] = await Promise.all([
+    known.landVersion === latest.landVersion ? undefined : readLand(link, holdingId),
     known.actionTypesVersion === latest.actionTypesVersion
       ? undefined
       : cloud.read<ActionTypesDocument>(paths.actionTypes),
   ]);
-  const land = unpackLand(parts.map((part) => part.data));
   if (!land && !types) return;
 
   await database.write(async (sql) => {
@@ -105,4 +102,15 @@ async function downloadReference(
       });
     }
   });
+}
+
+async function readLand({ cloud, paths }: Link, holdingId: string): Promise<Land> {
+  const parts = await cloud.page<LandPart>({
+    collection: paths.land(holdingId),
+    risingBy: 'index',
+    limit: MAX_LAND_PARTS,
+  });
+  const land = unpackLand(parts.map((part) => part.data));
+  if (!land) throw new CloudError('unavailable');
+  return land;
 }

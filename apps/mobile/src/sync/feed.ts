@@ -1,5 +1,5 @@
 import { type ActionDocument, copyIn, type FeedSpan, type Identified } from '@xeira/domain';
-import { chunk, compact, range } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import { findActions, putActions } from '../db/repositories/actions';
 import { advanceFeed, readFeedSequence } from '../db/repositories/holdings';
@@ -9,48 +9,50 @@ import { mergeCopy } from './merge';
 
 type FeedDocument = Identified<ActionDocument>;
 
-const COPIES_PER_PAGE = 500;
-const PAGES_AT_ONCE = 4;
+const COPIES_PER_PAGE = 1000;
+
+const SEQUENCE = 'registry.sequence';
 
 /** Reads the copies that the phone lacks, up to a sequence number. Progress is kept page by page. */
-export async function readFeed(link: Link, holdingId: string, through: number): Promise<void> {
-  const known = await link.database.read((sql) => readFeedSequence(sql, holdingId));
-  const spans = range(known, through, COPIES_PER_PAGE).map((after) => ({
-    holdingId,
-    after,
-    through: Math.min(after + COPIES_PER_PAGE, through),
-  }));
-  for (const group of chunk(spans, PAGES_AT_ONCE)) {
-    const pages = await Promise.all(
-      group.map(async (span) => ({
-        span,
-        documents: await link.cloud.query<ActionDocument>(queryFor(link, span)),
-      }))
-    );
-    for (const { span, documents } of pages) await store(link, span, documents);
+export async function readFeed(link: Link, holdingId: string, latest: number): Promise<void> {
+  async function pageAfter(after: number): Promise<FeedDocument[]> {
+    if (after >= latest) return [];
+    const query = queryFor(link, holdingId, after);
+    return link.cloud.page({ ...query, risingBy: SEQUENCE, limit: COPIES_PER_PAGE });
+  }
+
+  let after = await link.database.read((sql) => readFeedSequence(sql, holdingId));
+  let documents = await pageAfter(after);
+  while (documents.length > 0) {
+    const span = spanOf(holdingId, after, documents);
+    after = span.through;
+    [documents] = await Promise.all([pageAfter(after), store(link, span, documents)]);
   }
 }
 
 /** Stores copies as the server writes them. Returns the function that stops it. */
 export async function watchFeed(link: Link, holdingId: string): Promise<() => void> {
   let after = await link.database.read((sql) => readFeedSequence(sql, holdingId));
-  const query = queryFor(link, { holdingId, after, through: Number.MAX_SAFE_INTEGER });
-  return link.cloud.watch<ActionDocument>(query, (documents) => {
-    const span = { holdingId, after, through: Math.max(after, ...documents.map(sequenceOf)) };
+  return link.cloud.watch<ActionDocument>(queryFor(link, holdingId, after), (documents) => {
+    const span = spanOf(holdingId, after, documents);
     after = span.through;
     store(link, span, documents).catch(link.system.reportError);
   });
 }
 
-function queryFor({ paths }: Link, { holdingId, after, through }: FeedSpan): CloudQuery {
+function queryFor({ paths }: Link, holdingId: string, after: number): CloudQuery {
   return {
     collection: paths.actions,
     where: [
       ['holdingId', '==', holdingId],
-      ['registry.sequence', '>', after],
-      ['registry.sequence', '<=', through],
+      [SEQUENCE, '>', after],
     ],
   };
+}
+
+/** It ends at the last copy that came, never at the last that was asked for. */
+function spanOf(holdingId: string, after: number, documents: readonly FeedDocument[]): FeedSpan {
+  return { holdingId, after, through: Math.max(after, ...documents.map(sequenceOf)) };
 }
 
 function sequenceOf({ data }: FeedDocument): number {

@@ -20,10 +20,10 @@ export function packLand(land: Land): LandPart[] {
   }));
 }
 
-/** Parts beyond the first one's count are left over from a larger version, and are ignored. */
+/** Null if any is missing. Those beyond the first one's count are left over from a larger version. */
 export function unpackLand(parts: readonly LandPart[]): Land | null {
   const ordered = [...parts].sort((a, b) => a.index - b.index);
-  if (!ordered[0]) return null;
+  if (!ordered[0] || ordered.length < ordered[0].count) return null;
   const pieces = ordered.slice(0, ordered[0].count).map((part) => part.gzip);
   return JSON.parse(strFromU8(gunzipSync(toByteArray(pieces.join(''))))) as Land;
 }

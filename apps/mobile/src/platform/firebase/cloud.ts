@@ -1,30 +1,25 @@
 import type { Identified } from '@xeira/domain';
 import { noop, withTimeout } from 'es-toolkit';
-import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase/firestore';
-import {
-  collection,
-  disableNetwork,
-  doc,
-  enableNetwork,
-  getDocFromServer,
-  getDocsFromServer,
-  onSnapshot,
-  query,
-  where,
-} from 'firebase/firestore';
+import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
-import { type Cloud, CloudError, type CloudQuery, type CloudWrite } from '../../services/cloud';
+import {
+  type Cloud,
+  CloudError,
+  type CloudPage,
+  type CloudQuery,
+  type CloudWrite,
+} from '../../services/cloud';
 import { callFunction, toCloudError } from './calls';
 import type { Firebase } from './openFirebase';
 
-/** Offline, the SDK's promises never settle. */
+/** With one bar of signal, a request may neither end nor fail. */
 const DEADLINE_MS = 20_000;
 
-/** For a backlog, or a holding's land, over one bar of signal. */
+/** For a backlog, or a holding's land. */
 const BULK_DEADLINE_MS = 60_000;
 
-export function createCloud({ auth, firestore, writer, functions }: Firebase, uid: string): Cloud {
+export function createCloud({ auth, direct, streaming, functions }: Firebase, uid: string): Cloud {
   /** One user's work is never sent under another's token. */
   async function requireUser(): Promise<void> {
     await auth.authStateReady();
@@ -41,65 +36,78 @@ export function createCloud({ auth, firestore, writer, functions }: Firebase, ui
     }
   }
 
+  function documentsIn<Data>(
+    read: () => Promise<{ docs: lite.QueryDocumentSnapshot[] }>
+  ): Promise<Identified<Data>[]> {
+    return asUser(async () =>
+      (await withTimeout(read, BULK_DEADLINE_MS)).docs.map(identified<Data>)
+    );
+  }
+
   return {
     call: (name, input) => asUser(() => callFunction(functions, name, input)),
 
     read: <Data>(path: string) =>
       asUser(async () => {
-        const snapshot = await withTimeout(
-          () => getDocFromServer(doc(firestore, path)),
-          DEADLINE_MS
-        );
+        const snapshot = await withTimeout(() => lite.getDoc(lite.doc(direct, path)), DEADLINE_MS);
         return snapshot.data() as Data | undefined;
       }),
 
-    query: <Data>(wanted: CloudQuery) =>
-      asUser(async () => {
-        // Offline, plain `getDocs` succeeds with no documents.
-        const { docs } = await withTimeout(
-          () => getDocsFromServer(toQuery(firestore, wanted)),
-          BULK_DEADLINE_MS
-        );
-        return docs.map(identified<Data>);
-      }),
+    // Offline, plain `getDocs` succeeds with no documents.
+    query: (wanted) => documentsIn(() => full.getDocsFromServer(toQuery(streaming, wanted))),
 
-    watch: (wanted, onChanged) => watchServer(toQuery(firestore, wanted), onChanged),
+    // Where the server fails in mid-reply, Lite returns what had come as if it were all.
+    page: (wanted) => documentsIn(() => lite.getDocs(toPageQuery(direct, wanted))),
 
-    write: (writes) => asUser(() => withTimeout(() => commit(writer, writes), BULK_DEADLINE_MS)),
+    watch: (wanted, onChanged) => watchServer(toQuery(streaming, wanted), onChanged),
+
+    write: (writes) => asUser(() => withTimeout(() => commit(direct, writes), BULK_DEADLINE_MS)),
 
     reconnect: () =>
       asUser(async () => {
-        await disableNetwork(firestore);
-        await enableNetwork(firestore);
+        await full.disableNetwork(streaming);
+        await full.enableNetwork(streaming);
       }),
   };
 }
 
-function commit(writer: lite.Firestore, writes: readonly CloudWrite[]): Promise<void> {
-  const batch = lite.writeBatch(writer);
+function commit(firestore: lite.Firestore, writes: readonly CloudWrite[]): Promise<void> {
+  const batch = lite.writeBatch(firestore);
   for (const { path, fields } of writes) {
-    if (fields) batch.set(lite.doc(writer, path), fields, { mergeFields: Object.keys(fields) });
-    else batch.delete(lite.doc(writer, path));
+    if (fields) batch.set(lite.doc(firestore, path), fields, { mergeFields: Object.keys(fields) });
+    else batch.delete(lite.doc(firestore, path));
   }
   return batch.commit();
 }
 
-function toQuery(firestore: Firestore, wanted: CloudQuery): Query {
-  const conditions = (wanted.where ?? []).map((condition) => where(...condition));
-  return query(collection(firestore, wanted.collection), ...conditions);
+function toQuery(firestore: full.Firestore, { collection, where = [] }: CloudQuery): full.Query {
+  return full.query(
+    full.collection(firestore, collection),
+    ...where.map((test) => full.where(...test))
+  );
 }
 
-function identified<Data>(snapshot: QueryDocumentSnapshot): Identified<Data> {
+function toPageQuery(firestore: lite.Firestore, page: CloudPage): lite.Query {
+  const { collection, where = [], risingBy, limit } = page;
+  return lite.query(
+    lite.collection(firestore, collection),
+    ...where.map((test) => lite.where(...test)),
+    lite.orderBy(risingBy),
+    lite.limit(limit)
+  );
+}
+
+function identified<Data>(snapshot: lite.QueryDocumentSnapshot): Identified<Data> {
   return { id: snapshot.id, data: snapshot.data() as Data };
 }
 
 /** Changes seen in a cached, and so maybe partial, view are held until the server confirms it. */
 function watchServer<Data>(
-  watched: Query,
+  watched: full.Query,
   onChanged: (documents: Identified<Data>[]) => void
 ): () => void {
   const changedIds = new Set<string>();
-  return onSnapshot(
+  return full.onSnapshot(
     watched,
     { includeMetadataChanges: true },
     (snapshot) => {

@@ -7,12 +7,13 @@ import { type Functions, getFunctions } from 'firebase/functions';
 
 export type Firebase = Readonly<{
   auth: Auth;
-  firestore: Firestore;
   /**
-   * Firestore Lite sends each batch as a request of its own, all at once. The full SDK has to open a
-   * stream first, queues batches on it, and goes on resending them past any deadline.
+   * Firestore Lite makes each read and batch a request of its own, all at once. The full SDK opens a
+   * stream first, queues on it, caches every document, and resends past any deadline.
    */
-  writer: lite.Firestore;
+  direct: lite.Firestore;
+  /** The full SDK, which alone can listen, and vouch that a result is whole. */
+  streaming: Firestore;
   functions: Functions;
 }>;
 
@@ -28,8 +29,8 @@ export function openFirebase(
   const app = initializeApp(options, name);
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
-    writer: lite.getFirestore(app),
+    direct: lite.getFirestore(app),
+    streaming: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

@@ -83,16 +83,47 @@ test('a new phone gets a history of many pages, each action once', async () => {
   expect(notes).toEqual(range(2300).reverse());
 });
 
+test('pages that are cut short, even to nothing, skip no action', async () => {
+  const { server, phone } = scene;
+  const { page } = phone.cloud;
+  for (const notes of 'abcd') {
+    server.desk.add({ holdingId: 'h1', status: 'finalised', content: content({ notes }) });
+  }
+  const spy = jest.spyOn(phone.cloud, 'page');
+  for (const limit of [1, 2, 0]) spy.mockImplementationOnce((wanted) => page({ ...wanted, limit }));
+  const notesAfterDownload = async () => {
+    await downloadHoldings(phone.workspace, ['h1']);
+    return (await phone.actions()).map(({ notes }) => notes).join('');
+  };
+  phone.workspace.engine.stop();
+  expect(await notesAfterDownload()).toBe('cba');
+  expect(await notesAfterDownload()).toBe('dcba');
+});
+
+test('land that is cut short replaces nothing, and comes with the next sync', async () => {
+  const { server, phone } = scene;
+  const version = async () => (await phone.workspace.loadReference('h1')).land.version;
+  const { page } = phone.cloud;
+  server.desk.replaceLand({ ...smallFarm().land, version: '2' });
+  jest
+    .spyOn(phone.cloud, 'page')
+    .mockImplementationOnce(async (wanted) =>
+      (await page(wanted)).map(({ id, data }) => ({ id, data: { ...data, count: 2 } }))
+    );
+  expect([(await phone.sync()).outcome, await version()]).toEqual(['unavailable', '1']);
+  expect([(await phone.sync()).outcome, await version()]).toEqual(['done', '2']);
+});
+
 test('a slow download does not bring back what a faster one has seen deleted', async () => {
   const { server, phone } = scene;
-  const { query } = phone.cloud;
+  const { page } = phone.cloud;
   phone.workspace.engine.stop();
   server.desk.add({ holdingId: 'h1', status: 'draft', content: content() });
-  jest.spyOn(phone.cloud, 'query').mockImplementationOnce(async (wanted) => {
-    const page = await query(wanted);
+  jest.spyOn(phone.cloud, 'page').mockImplementationOnce(async (wanted) => {
+    const documents = await page(wanted);
     scene.atDesk('remove', server.records()[0]);
     await downloadHoldings(phone.workspace, ['h1']);
-    return page;
+    return documents;
   });
   await downloadHoldings(phone.workspace, ['h1']);
   expect(await phone.actions()).toEqual([]);
