@@ -9,6 +9,28 @@ async function queueTwo(app) {
   await expect(app.badge(2)).toBeVisible();
 }
 
+const storedText = (page) =>
+  page.evaluate(async () => {
+    async function textIn(folder) {
+      let text = '';
+      for await (const entry of folder.values()) {
+        text += await (entry.kind === 'file' ? (await entry.getFile()).text() : textIn(entry));
+      }
+      return text;
+    }
+    return (
+      JSON.stringify([localStorage, await caches.keys()]) +
+      (await textIn(await navigator.storage.getDirectory()))
+    );
+  });
+
+async function endSession(page) {
+  await page.route(/securetoken/, (route) =>
+    route.fulfill({ status: 400, json: { error: { message: 'TOKEN_EXPIRED' } } })
+  );
+  await page.clock.setSystemTime(Date.now() + 2 * 60 * 60 * 1000);
+}
+
 test('acceptance 11: signing out with unsent work warns, and cancelling keeps it', async ({
   app,
   arrive,
@@ -60,21 +82,6 @@ test('sign-out: with nothing unsent, the records, tiles and tokens leave the pho
   arrive,
   page,
 }) => {
-  const storedText = () =>
-    page.evaluate(async () => {
-      async function textIn(folder) {
-        let text = '';
-        for await (const entry of folder.values()) {
-          text += await (entry.kind === 'file' ? (await entry.getFile()).text() : textIn(entry));
-        }
-        return text;
-      }
-      return (
-        JSON.stringify([localStorage, await caches.keys()]) +
-        (await textIn(await navigator.storage.getDirectory()))
-      );
-    });
-
   const farmer = await arrive();
   await app.recordPruning('Un segredo');
   await app.syncNow();
@@ -82,7 +89,7 @@ test('sign-out: with nothing unsent, the records, tiles and tokens leave the pho
   await expect(app.text(`DNI/NIE ***${farmer.nationalId.slice(3, 7)}**`)).toBeVisible();
   const traces = ['Un segredo', farmer.holdingId, 'refreshToken'];
   const tracesLeft = async () => {
-    const text = await storedText();
+    const text = await storedText(page);
     return [...traces, farmer.nationalId].filter((trace) => text.includes(trace));
   };
   expect(await tracesLeft()).toEqual(traces);
@@ -100,10 +107,7 @@ test('ended session: saving works, Sync asks for a sign-in, and each action goes
   const farmer = await arrive();
   await queueTwo(app);
 
-  await page.route(/securetoken/, (route) =>
-    route.fulfill({ status: 400, json: { error: { message: 'TOKEN_EXPIRED' } } })
-  );
-  await page.clock.setSystemTime(Date.now() + 2 * 60 * 60 * 1000);
+  await endSession(page);
   await app.setOffline(false);
   await app.syncNow();
   await expect(app.toast()).toHaveText('A sesión caducou. Inicie sesión de novo para sincronizar');
@@ -113,4 +117,23 @@ test('ended session: saving works, Sync asks for a sign-in, and each action goes
   await app.identify(farmer.name, 'Iniciar sesión de novo');
   await expect(app.badge(0)).toBeVisible({ timeout: 60_000 });
   expect(await farmer.records()).toHaveLength(2);
+});
+
+test('ended session: if someone else signs in, what the registry has leaves the phone', async ({
+  app,
+  arrive,
+  page,
+}) => {
+  await arrive();
+  await app.recordPruning('Un segredo');
+  await app.syncNow();
+  expect(await storedText(page)).toContain('Un segredo');
+  await endSession(page);
+  await app.syncNow();
+
+  await page.unroute(/securetoken/);
+  const neighbour = await enrolCitizen((id) => [smallFarm(id, 'A do veciño')]);
+  await app.identify(neighbour.name, 'Iniciar sesión de novo');
+  await app.openHolding('A do veciño');
+  await expect.poll(async () => (await storedText(page)).includes('Un segredo')).toBe(false);
 });

@@ -24,18 +24,22 @@ export function hasAny(work: UnsentWork): boolean {
 }
 
 /** Wipes the user's data, unless some of it is unsent: that waits for the same identity. */
-export async function signOut(
-  { account, exporter }: Pick<Services, 'account' | 'exporter'>,
+export async function forgetUser(
+  { exporter }: Pick<Services, 'exporter'>,
   workspace: Workspace,
   tiles: TileCache
 ): Promise<void> {
-  try {
-    const isWorkLeft = hasAny(await workspace.database.read(countUnsentWork));
-    await Promise.all([
-      exporter.clear(),
-      ...(isWorkLeft ? [] : [workspace.erase(), tiles.clear('user')]),
-    ]);
-  } finally {
-    await account.signOut();
-  }
+  const isWorkLeft = hasAny(await workspace.database.read(countUnsentWork));
+  await Promise.all([
+    exporter.clear(),
+    ...(isWorkLeft ? [] : [workspace.erase(), tiles.clear('user')]),
+  ]);
+}
+
+export function signOut(
+  services: Pick<Services, 'account' | 'exporter'>,
+  workspace: Workspace,
+  tiles: TileCache
+): Promise<void> {
+  return forgetUser(services, workspace, tiles).finally(services.account.signOut);
 }

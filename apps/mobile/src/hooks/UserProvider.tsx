@@ -4,6 +4,7 @@ import { intersection } from 'es-toolkit';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
+import { forgetUser } from '../application/signOut';
 import { openWorkspace, type Workspace } from '../application/workspace';
 import type { Database, Topic } from '../db/database';
 import { createRequiredContext } from '../lib/requiredContext';
@@ -37,7 +38,8 @@ export function UserProvider({ session, children }: Props): ReactNode {
   useEffect(() => {
     const opening = open(services, session.subject);
     opening.then(setOpened, showBoundary);
-    return () => void opening.then(close).catch(services.system.reportError);
+    return () =>
+      void opening.then((each) => close(services, each)).catch(services.system.reportError);
   }, [services, session.subject, showBoundary]);
 
   // At launch, and again when an ended session has been renewed.
@@ -62,10 +64,17 @@ async function open(services: Services, uid: string): Promise<Opened> {
   };
 }
 
-function close({ workspace, tiles, queries }: Opened): Promise<void> {
+async function close(services: Services, { workspace, tiles, queries }: Opened): Promise<void> {
   tiles.stop();
   queries.clear();
-  return workspace.close();
+  // Someone else can answer "Sign in again", and then the last user has left without signing out.
+  const { session } = services.account.state.get();
+  const isReplaced = session && session.subject !== workspace.uid;
+  try {
+    if (isReplaced) await forgetUser(services, workspace, tiles);
+  } finally {
+    await workspace.close();
+  }
 }
 
 /** A read stays good until a commit touches one of its topics. */
