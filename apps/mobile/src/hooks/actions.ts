@@ -17,9 +17,6 @@ const PAGE_SIZE = 30;
 /** How far back the form remembers, in actions of one type. */
 const REMEMBERED = 100;
 
-/** How far back the form looks to tell which types are used most. */
-const COUNTED = 500;
-
 const actionKey = (holdingId: string, localId: string | null): unknown[] => [
   holdingId,
   'action',
@@ -83,9 +80,7 @@ export function useOpenActions(): Action[] | undefined {
 
 export function useCountsByType(): Record<string, number> | undefined {
   const { id } = useHolding().holding;
-  return useStored([id, 'countsByType'], ['actions'], (sql) =>
-    search.countByType(sql, id, {}, { limit: COUNTED })
-  );
+  return useStored([id, 'countsByType'], ['actions'], (sql) => search.countByType(sql, id, {}));
 }
 
 /** As they were when the form opened, so that what it offers never shifts under the thumb. */

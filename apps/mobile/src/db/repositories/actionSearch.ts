@@ -10,10 +10,6 @@ type Condition = readonly [sql: string, ...parameters: SqlValue[]];
 
 export type Page = Readonly<{ limit: number; offset?: number }>;
 
-export const EVERY: Page = { limit: -1 };
-
-const NEWEST_FIRST = 'ORDER BY date DESC, serial DESC';
-
 const ON_ELEMENTS = `serial IN (SELECT serial FROM action_elements WHERE element_key ${IN_LIST})`;
 
 /** Newest first. */
@@ -26,7 +22,8 @@ export function searchActions(
   const [where, ...parameters] = whereOf(holdingId, filter);
   return selectJson(
     sql,
-    `SELECT json FROM actions WHERE ${where} ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
+    `SELECT json FROM actions WHERE ${where}
+     ORDER BY date DESC, serial DESC LIMIT ? OFFSET ?`,
     [...parameters, limit, offset]
   );
 }
@@ -44,18 +41,15 @@ export async function countActions(
   return row?.count ?? 0;
 }
 
-/** Among the newest so many that match. */
 export async function countByType(
   sql: Reader,
   holdingId: string,
-  filter: ActionFilter,
-  { limit }: Page
+  filter: ActionFilter
 ): Promise<Record<string, number>> {
   const [where, ...parameters] = whereOf(holdingId, filter);
   const rows = await sql.all<{ code: string; count: number }>(
-    `SELECT type_code AS code, count(*) AS count
-     FROM (SELECT type_code FROM actions WHERE ${where} ${NEWEST_FIRST} LIMIT ?) GROUP BY code`,
-    [...parameters, limit]
+    `SELECT type_code AS code, count(*) AS count FROM actions WHERE ${where} GROUP BY code`,
+    parameters
   );
   return Object.fromEntries(rows.map(({ code, count }) => [code, count]));
 }
